@@ -1,0 +1,33 @@
+const esmPackages = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  '@dr.pogodin',
+  '@notifee',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+module.exports = {
+  projects: [
+    {
+      displayName: 'engine',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src/engine,scripts}/**/*.test.js'],
+      transform: {'\\.m?js$': 'babel-jest'},
+    },
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver.js',
+      setupFiles: ['<rootDir>/src/testing/setup.js'],
+      testMatch: ['<rootDir>/src/**/*.test.js'],
+      testPathIgnorePatterns: ['<rootDir>/src/engine/'],
+      transformIgnorePatterns: [`node_modules/(?!(${esmPackages.join('|')})/)`],
+    },
+  ],
+  testTimeout: 60000,
+};
