@@ -84,7 +84,7 @@ describe('formatting', () => {
 test.each([
   ['thai', 'THB'],
   ['usd', 'USD'],
-  ['türk', 'TRY'],
+  ['türkiye', 'TRY'],
   ['germany', 'EUR'],
   ['฿', 'THB'],
 ])('searching "%s" finds %s first', (query, code) => {
