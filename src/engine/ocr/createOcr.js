@@ -1,0 +1,105 @@
+import {decodeSteps, lineOf} from './decode.js';
+import {quadsFromEdges} from './regions.js';
+import {COLUMN_BYTES, LINE_HEIGHT, planStrip} from './strips.js';
+
+const DETECTOR_GRID = 32;
+const DEFAULT_DETECT_PIXELS = 700000;
+const MAX_ENLARGEMENT = 1.5;
+
+/**
+ * `ort` is any ONNX Runtime package, `manifest` is models/manifest.json, and `loadModel(file)`
+ * gives what InferenceSession.create takes. Each model is loaded when first needed.
+ */
+export const createOcr = ({ort, loadModel, manifest, threads}) => {
+  const sessions = new Map();
+  const options = {
+    intraOpNumThreads: threads,
+    enableMemPattern: false,
+    extra: {session: {intra_op: {allow_spinning: '0'}}},
+  };
+  const open = name => {
+    if (!sessions.has(name)) {
+      const opening = (async () =>
+        ort.InferenceSession.create(
+          await loadModel(`${name}.onnx`),
+          options,
+        ))();
+      sessions.set(name, opening);
+      opening.catch(() => sessions.delete(name));
+    }
+    return sessions.get(name);
+  };
+  // onnxruntime-web refuses a run while another is under way.
+  let lastRun = Promise.resolve();
+  const run = async (name, feeds) => {
+    const session = await open(name);
+    const result = lastRun.then(() => session.run(feeds));
+    lastRun = result.catch(() => {});
+    return result;
+  };
+  const pixelsOf = ({width, height, data}) =>
+    new ort.Tensor('uint8', data, [1, height, width, 4]);
+
+  const cut = async (frame, quads) => {
+    const {window, pieces, owners, spans} = planStrip(frame, quads);
+    const {strip} = await run('cutter', {
+      pixels: pixelsOf(frame),
+      window: new ort.Tensor('int32', window),
+      pieces: new ort.Tensor('float32', pieces, [quads.length, 1, 7]),
+      owners: new ort.Tensor('int32', owners),
+    });
+    return spans.map(([first, end]) =>
+      strip.data.slice(first * COLUMN_BYTES, end * COLUMN_BYTES),
+    );
+  };
+
+  return {
+    has: model => model in manifest.characters,
+
+    /** Loads what the first prices need. Rejects if the models are missing. */
+    async warmUp() {
+      for (const name of ['detector', 'cutter', 'tiny']) {
+        await open(name);
+      }
+    },
+
+    /** Finds the lines, looking at the frame scaled to about `pixels` pixels. */
+    async detect(frame, {pixels = DEFAULT_DETECT_PIXELS} = {}) {
+      const zoom = Math.min(
+        MAX_ENLARGEMENT,
+        Math.sqrt(pixels / (frame.width * frame.height)),
+      );
+      const [width, height] = [frame.width, frame.height].map(
+        side =>
+          DETECTOR_GRID *
+          Math.max(1, Math.round((side * zoom) / DETECTOR_GRID)),
+      );
+      const {edges} = await run('detector', {
+        pixels: pixelsOf(frame),
+        size: new ort.Tensor('int32', Int32Array.of(1, height, width, 4)),
+      });
+      return quadsFromEdges(edges.data, {
+        x: frame.width / width,
+        y: frame.height / height,
+      });
+    },
+
+    /** Reads each quad as it is given, with one model: a Line per quad, perhaps with no text. */
+    async read(frame, quads, {model = 'tiny'} = {}) {
+      const strips = quads.length ? await cut(frame, quads) : [];
+      const lines = [];
+      for (const [i, bytes] of strips.entries()) {
+        const columns = bytes.length / COLUMN_BYTES;
+        const {classes, chances} = await run(model, {
+          strip: new ort.Tensor('uint8', bytes, [1, columns, LINE_HEIGHT, 3]),
+        });
+        const chars = decodeSteps(
+          {classes: classes.data, chances: chances.data},
+          manifest.characters[model],
+        );
+        lines.push(lineOf(quads[i], chars));
+      }
+      return lines;
+    },
+  };
+};

@@ -1,0 +1,2 @@
+export {createOcr} from './createOcr.js';
+export {readLabels, readLines} from './readLines.js';

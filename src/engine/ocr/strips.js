@@ -1,0 +1,57 @@
+// Lays lines end to end in one strip, as scripts/models/cutterGraph.mjs wants them.
+import {boxAround, lengthOf, thicknessOf} from './quads.js';
+
+export const LINE_HEIGHT = 48;
+export const COLUMN_BYTES = LINE_HEIGHT * 3;
+// The recognisers take one step per eight columns.
+export const STEP = 8;
+const MIN_COLUMNS = 16;
+const MAX_COLUMNS = 2400;
+
+const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
+
+export const columnsFor = quad =>
+  clamp(
+    STEP *
+      Math.round((LINE_HEIGHT * lengthOf(quad)) / thicknessOf(quad) / STEP),
+    MIN_COLUMNS,
+    MAX_COLUMNS,
+  );
+
+export const planStrip = (frame, quads) => {
+  const box = boxAround(quads.flat());
+  const left = clamp(Math.floor(box.x) - 1, 0, frame.width - 1);
+  const top = clamp(Math.floor(box.y) - 1, 0, frame.height - 1);
+  const right = clamp(Math.ceil(box.x + box.width) + 1, left + 1, frame.width);
+  const bottom = clamp(
+    Math.ceil(box.y + box.height) + 1,
+    top + 1,
+    frame.height,
+  );
+  const [xUnit, yUnit] = [2 / (right - left), 2 / (bottom - top)];
+
+  const widths = quads.map(columnsFor);
+  const owners = new Int32Array(widths.reduce((sum, width) => sum + width));
+  const pieces = new Float32Array(7 * quads.length);
+  let first = 0;
+  const spans = quads.map(([origin, end, , below], i) => {
+    const width = widths[i];
+    pieces.set(
+      [
+        first,
+        (origin[0] - left) * xUnit - 1,
+        (origin[1] - top) * yUnit - 1,
+        ((end[0] - origin[0]) * xUnit) / width,
+        ((end[1] - origin[1]) * yUnit) / width,
+        (below[0] - origin[0]) * xUnit,
+        (below[1] - origin[1]) * yUnit,
+      ],
+      7 * i,
+    );
+    owners.fill(i, first, first + width);
+    first += width;
+    return [first - width, first];
+  });
+  const window = Int32Array.of(top, left, bottom, right);
+  return {window, pieces, owners, spans};
+};
