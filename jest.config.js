@@ -15,9 +15,12 @@ module.exports = {
   projects: [
     {
       displayName: 'engine',
-      testEnvironment: 'node',
+      testEnvironment: '<rootDir>/scripts/jest/engineEnvironment.js',
+      globalSetup: '<rootDir>/scripts/jest/prepareModels.js',
       testMatch: ['<rootDir>/{src/engine,scripts}/**/*.test.js'],
-      transform: {'\\.m?js$': 'babel-jest'},
+      transform: {
+        '\\.m?js$': ['babel-jest', {plugins: ['transform-import-meta']}],
+      },
     },
     {
       displayName: 'app',

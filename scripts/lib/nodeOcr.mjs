@@ -1,5 +1,5 @@
 import path from 'node:path';
-import ort from 'onnxruntime-node';
+import * as ort from 'onnxruntime-node';
 import {createOcr} from '../../src/engine/ocr/index.js';
 import {MODELS_FOLDER, ensureModels} from '../models/ensureModels.mjs';
 
