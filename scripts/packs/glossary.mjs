@@ -1,0 +1,62 @@
+// Reads the text files under glossary/. Their format is in docs/translation.md.
+import {readFileSync, readdirSync} from 'node:fs';
+import {fromRoot} from '../lib/files.mjs';
+
+export const COLUMNS = 'en ja zh ko th vi id es fr it de pt tr ru'.split(' ');
+
+const linesOf = file =>
+  readFileSync(fromRoot('glossary', file), 'utf8')
+    .split('\n')
+    .map((text, i) => ({text: text.trim(), place: `glossary/${file}:${i + 1}`}))
+    .filter(({text}) => text && !text.startsWith('#'));
+
+const formsOf = cell =>
+  cell
+    .split(',')
+    .map(form => form.trim())
+    .filter(Boolean);
+
+/** Every shared concept: {role, english, forms: {lang: string[]}, edible}. */
+export const readConcepts = () =>
+  readdirSync(fromRoot('glossary/concepts'))
+    .sort()
+    .flatMap(file => {
+      let role;
+      return linesOf(`concepts/${file}`).flatMap(({text, place}) => {
+        if (text.startsWith('[')) {
+          role = text.slice(1, -1);
+          return [];
+        }
+        const cells = text.split('|').map(formsOf);
+        if (cells.length !== COLUMNS.length) {
+          throw new Error(
+            `${place} has ${cells.length} of ${COLUMNS.length} columns`,
+          );
+        }
+        const forms = Object.fromEntries(
+          COLUMNS.map((lang, i) => [lang, cells[i]]),
+        );
+        const [english] = forms.en;
+        forms.en = forms.en.map(form => form.replace(/\(e?s\)/, ''));
+        return {role, english, forms, edible: file.startsWith('food')};
+      });
+    });
+
+/** A file of "@setting value" and "form, form = meaning" lines. */
+export const readWordList = file => {
+  const settings = {};
+  const entries = [];
+  for (const {text, place} of linesOf(file)) {
+    if (text.startsWith('@')) {
+      const [name, ...value] = text.slice(1).split(' ');
+      settings[name] = value.join(' ');
+    } else {
+      const [forms, gloss, extra] = text.split('=');
+      if (!gloss?.trim() || extra !== undefined) {
+        throw new Error(`${place} is not "form, form = meaning"`);
+      }
+      entries.push({forms: formsOf(forms), gloss: gloss.trim()});
+    }
+  }
+  return {settings, entries};
+};

@@ -1,0 +1,66 @@
+import {
+  DocumentDirectoryPath,
+  MainBundlePath,
+  downloadFile,
+  exists,
+  hash,
+  mkdir,
+  moveFile,
+  readFile,
+  readFileAssets,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import {Platform} from 'react-native';
+import app from '../../../app.json';
+
+const bundledPacks = {
+  removable: false,
+  has: async () => true,
+  read: ({file}) =>
+    Platform.OS === 'android'
+      ? readFileAssets(`packs/${file}`, 'utf8')
+      : readFile(`${MainBundlePath}/packs/${file}`, 'utf8'),
+  remove: async () => {},
+};
+
+// A folder per language, so that a new version of a pack replaces the old one.
+const folderOf = ({lang}) => `${DocumentDirectoryPath}/packs/${lang}`;
+const pathOf = pack => `${folderOf(pack)}/${pack.file}`;
+
+const remove = async pack => {
+  if (await exists(folderOf(pack))) {
+    await unlink(folderOf(pack));
+  }
+};
+
+const downloadedPacks = address => ({
+  removable: true,
+  has: pack => exists(pathOf(pack)),
+  read: pack => readFile(pathOf(pack), 'utf8'),
+  remove,
+  download: async pack => {
+    const partial = `${pathOf(pack)}.part`;
+    await remove(pack);
+    await mkdir(folderOf(pack), {NSURLIsExcludedFromBackupKey: true});
+    try {
+      const {statusCode} = await downloadFile({
+        fromUrl: `${address.replace(/\/$/, '')}/${pack.file}`,
+        toFile: partial,
+      }).promise;
+      if (statusCode !== 200) {
+        throw new Error(`The server answered ${statusCode} for ${pack.file}.`);
+      }
+      if ((await hash(partial, 'sha256')) !== pack.sha256) {
+        throw new Error(`${pack.file} arrived damaged.`);
+      }
+      await moveFile(partial, pathOf(pack));
+    } catch (error) {
+      await remove(pack);
+      throw error;
+    }
+  },
+});
+
+/** A phone's packs ship inside the app, unless the build names an address for them. */
+export const createPackFiles = (address = app.packsUrl) =>
+  address ? downloadedPacks(address) : bundledPacks;
