@@ -1,0 +1,21 @@
+const {defineConfig} = require('@playwright/test');
+
+const port = Number(process.env.E2E_PORT ?? 4183);
+const build = `--outDir ../.cache/e2e-${port}`;
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  outputDir: `test-results/${port}`,
+  timeout: 90000,
+  expect: {timeout: 20000},
+  // Recognition uses every core it can get.
+  workers: 1,
+  reporter: 'list',
+  use: {baseURL: `http://localhost:${port}/`},
+  webServer: {
+    command: `npm run -s build:web -- ${build} && npx vite preview ${build} --port ${port} --strictPort`,
+    port,
+    timeout: 600000,
+    reuseExistingServer: Boolean(process.env.E2E_PORT),
+  },
+});

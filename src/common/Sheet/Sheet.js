@@ -1,0 +1,56 @@
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  View,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import strings from 'localization';
+import {IconButton} from '../Button/Button';
+import {Heading} from '../Text/Text';
+import {useStyles} from './styles';
+
+/** A bottom sheet, shown while it is mounted. A `tall` one holds a list that scrolls itself. */
+export const Sheet = ({title, onClose, tall, children}) => {
+  const styles = useStyles();
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.scrim}
+        />
+        <View
+          style={[styles.sheet, tall && styles.tall, {paddingBottom: bottom}]}>
+          <View style={styles.header}>
+            <Heading style={styles.title}>{title}</Heading>
+            <IconButton
+              icon="close"
+              label={strings.common.close}
+              onPress={onClose}
+            />
+          </View>
+          {tall ? (
+            children
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};

@@ -1,0 +1,26 @@
+import {useMemo} from 'react';
+import {
+  formatMoney,
+  formatNumber,
+  formatPrice,
+  formatRate,
+} from 'engine/money/format';
+import {parseTypedNumber, toTypedNumber} from 'engine/money/typedNumber';
+import {useServices} from './useServices';
+
+/** The money engine's formatting and parsing, with the device's separators. */
+export const useNumbers = () => {
+  const {separators} = useServices().device;
+  return useMemo(
+    () => ({
+      money: (amount, code) => formatMoney(amount, code, separators),
+      price: (amount, code) => formatPrice(amount, code, separators),
+      rate: rate => formatRate(rate, separators),
+      number: (value, minDecimals) =>
+        formatNumber(value, separators, minDecimals),
+      parse: text => parseTypedNumber(text, separators),
+      typed: value => toTypedNumber(value, separators),
+    }),
+    [separators],
+  );
+};

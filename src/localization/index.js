@@ -1,0 +1,2 @@
+// The interface speaks English. Another language is a folder with the same keys.
+export {default} from './en';

@@ -1,0 +1,61 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {Platform, StatusBar} from 'react-native';
+import {useSelector} from 'react-redux';
+import {Onboarding, PairPicker} from 'components';
+import {useColors, useIsDark} from 'theme';
+import {displayName} from '../../app.json';
+import {ROUTE} from './routes';
+import {Tabs} from './Tabs';
+
+const Stack = createNativeStackNavigator();
+
+// Widgets open pricescanner://watchlist. A static web host would not serve such paths.
+const linking = {
+  enabled: Platform.OS !== 'web',
+  prefixes: ['pricescanner://'],
+  config: {
+    screens: {[ROUTE.tabs]: {screens: {[ROUTE.watchlist]: 'watchlist'}}},
+  },
+};
+
+const documentTitle = {formatter: () => displayName};
+
+export const AppNavigator = () => {
+  const onboarded = useSelector(state => state.settings.onboarded);
+  const isDark = useIsDark();
+  const colors = useColors();
+  const theme = {
+    ...(isDark ? DarkTheme : DefaultTheme),
+    colors: {
+      primary: colors.accent,
+      notification: colors.accent,
+      background: colors.ground,
+      card: colors.card,
+      text: colors.text,
+      border: colors.line,
+    },
+  };
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={documentTitle}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        {onboarded ? (
+          <>
+            <Stack.Screen name={ROUTE.tabs} component={Tabs} />
+            <Stack.Screen name={ROUTE.pairPicker} component={PairPicker} />
+          </>
+        ) : (
+          <Stack.Screen name={ROUTE.onboarding} component={Onboarding} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};

@@ -1,0 +1,48 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Icon} from 'common/Icon/Icon';
+import {Converter} from 'components';
+import strings from 'localization';
+import {typography, useColors} from 'theme';
+import {ROUTE} from './routes';
+
+const Tab = createBottomTabNavigator();
+
+const BAR_HEIGHT = 58;
+
+const ICONS = {
+  [ROUTE.scanner]: 'line-scan',
+  [ROUTE.converter]: 'calculator-variant-outline',
+  [ROUTE.watchlist]: 'star-outline',
+  [ROUTE.history]: 'history',
+  [ROUTE.settings]: 'cog-outline',
+};
+
+const iconOf =
+  route =>
+  ({color}) => <Icon name={ICONS[route.name]} size={24} color={color} />;
+
+export const Tabs = () => {
+  const colors = useColors();
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={({route}) => ({
+        headerShown: false,
+        title: strings.tabs[route.name],
+        tabBarIcon: iconOf(route),
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: typography.tab,
+        tabBarAllowFontScaling: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarBadgeStyle: {
+          backgroundColor: colors.accent,
+          color: colors.onAccent,
+        },
+        tabBarStyle: {height: BAR_HEIGHT + bottom},
+      })}>
+      <Tab.Screen name={ROUTE.converter} component={Converter} />
+    </Tab.Navigator>
+  );
+};

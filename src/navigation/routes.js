@@ -1,0 +1,16 @@
+export const ROUTE = {
+  onboarding: 'Onboarding',
+  tabs: 'Tabs',
+  scanner: 'Scanner',
+  converter: 'Converter',
+  watchlist: 'Watchlist',
+  history: 'History',
+  settings: 'Settings',
+  pairPicker: 'PairPicker',
+  scanResult: 'ScanResult',
+  savedScan: 'SavedScan',
+  alertEditor: 'AlertEditor',
+  paywall: 'Paywall',
+  languagePacks: 'LanguagePacks',
+  credits: 'Credits',
+};

@@ -1,0 +1,2 @@
+export const selectIsPremium = state =>
+  state.premium.entitlement?.premium === true;

@@ -1,0 +1,6 @@
+/** Phones scale text by the system setting on their own. */
+export const font = (face, size, lineHeight) => ({
+  fontFamily: `Poppins-${face}`,
+  fontSize: size,
+  lineHeight,
+});

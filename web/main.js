@@ -1,0 +1,10 @@
+import {AppRegistry} from 'react-native';
+import {name} from '../app.json';
+import {App} from '../src/App';
+import {boot} from '../src/boot';
+
+AppRegistry.registerComponent(name, () => App);
+AppRegistry.runApplication(name, {
+  rootTag: document.getElementById('root'),
+  initialProps: boot(),
+});

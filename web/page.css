@@ -1,0 +1,36 @@
+@font-face {
+  font-family: Poppins-Regular;
+  src: url('../generated/fonts/Poppins-Regular.ttf');
+  font-display: swap;
+}
+@font-face {
+  font-family: Poppins-Medium;
+  src: url('../generated/fonts/Poppins-Medium.ttf');
+  font-display: swap;
+}
+@font-face {
+  font-family: Poppins-SemiBold;
+  src: url('../generated/fonts/Poppins-SemiBold.ttf');
+  font-display: swap;
+}
+@font-face {
+  font-family: Poppins-Bold;
+  src: url('../generated/fonts/Poppins-Bold.ttf');
+  font-display: swap;
+}
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
