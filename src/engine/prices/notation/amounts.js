@@ -1,0 +1,201 @@
+import {COUNTERS, MEASURES} from '../data/words.js';
+import {habitsOf} from './currencyHabits.js';
+import {isSpacedLetter, skipAhead, wordAfter} from './lexicon.js';
+import {findNumbers} from './numbers.js';
+import {readNumeral, scaled} from './numerals.js';
+import {signAfter, signBefore} from './signs.js';
+
+const LEADS_ITS_NUMBER = /[$£¥₩₹₱฿]/;
+
+export const unitAfter = (line, index) =>
+  wordAfter(MEASURES, line.folded, index, ' -') ??
+  wordAfter(COUNTERS, line.folded, index, ' -');
+
+const isDigits = (number, pattern) =>
+  Boolean(number) && pattern.test(number.numeral);
+
+// 45K, 1,5jt and 1tr2, where the digits after the word are its decimals.
+const takeMultiplier = (line, price, next, habits) => {
+  const word = habits.multipliers.startingAt(
+    line.folded,
+    skipAhead(line.text, price.end),
+  );
+  const isLetter = word?.end - word?.start === 1;
+  const isGold =
+    word &&
+    /^ ?(?:gold|vang|emas|oro)/.test(line.folded.slice(word.end, word.end + 5));
+  if (
+    !word ||
+    isGold ||
+    (isLetter && !habits.countsInThousands && !price.sign)
+  ) {
+    return false;
+  }
+  price.factor = word.value;
+  price.end = word.end;
+  const hasDecimals = next?.start === word.end && isDigits(next, /^\d{1,3}$/);
+  if (hasDecimals) {
+    price.fraction = next.numeral;
+    price.end = next.end;
+  }
+  return hasDecimals;
+};
+
+// 12€50, 3块5 and "12 руб 50 коп".
+const takeSubunits = (line, price, next, habits) => {
+  const gap = next ? next.start - price.end : Infinity;
+  if (
+    gap > 1 ||
+    /[^ ]/.test(line.text.slice(price.end, next.start)) ||
+    !isDigits(next, /^\d{1,3}$/)
+  ) {
+    return false;
+  }
+  const {digits} = habitsOf(price.sign.currency);
+  const word = signAfter(line, next.end, habits);
+  const isHan = /[元块塊蚊]/.test(line.text[price.end - 1]);
+  const isSymbol = price.sign.end - price.sign.start === 1;
+  const isBare =
+    !word &&
+    !unitAfter(line, next.end) &&
+    !/[/:-]/.test(line.text[next.end] ?? '');
+  const fits = isHan
+    ? gap === 0 && next.numeral.length <= 2
+    : next.numeral.length === digits &&
+      (gap === 0 || (isSymbol && next.end === line.text.length));
+  if (word?.divisor) {
+    price.fraction = next.numeral.padStart(Math.log10(word.divisor), '0');
+  } else if (isBare && fits) {
+    price.fraction = next.numeral;
+  } else {
+    return false;
+  }
+  price.end = word?.end ?? next.end;
+  return true;
+};
+
+// In "2 $5.00" the sign is the next number's, and in "4 € 5 €" it is not.
+const belongsToNext = (line, sign, price, next, habits) => {
+  if (!next || skipAhead(line.text, sign.end) < next.start || sign.divisor) {
+    return false;
+  }
+  const touchesThis = sign.start === price.end;
+  const touchesNext = sign.end === next.start;
+  if (price.sign || touchesThis !== touchesNext) {
+    return Boolean(price.sign) || touchesNext;
+  }
+  const isWhole = isDigits(price, /^\d+$/);
+  return (
+    LEADS_ITS_NUMBER.test(line.text[sign.end - 1]) ||
+    (isWhole && isDigits(next, /\D/) && !signAfter(line, next.end, habits))
+  );
+};
+
+const outranks = (sign, other) =>
+  !other ||
+  (other.hint && !sign.hint) ||
+  (sign.explicit && !other.explicit) ||
+  Boolean(sign.divisor && other.hint);
+
+const takeSignAfter = (line, price, next, habits) => {
+  const sign = signAfter(line, price.end, habits);
+  const unit = sign && unitAfter(line, price.end);
+  const isUnit =
+    unit && (unit.end > sign.end || (unit.end === sign.end && sign.hint));
+  // "72p" is pence, while "72 p" and "2c4" are anything.
+  const isStray =
+    sign?.divisor &&
+    /^[a-z]$/i.test(line.text.slice(sign.start, sign.end)) &&
+    (sign.start > price.end ||
+      sign.end === next?.start ||
+      price.sign ||
+      isDigits(price, /[.,]\d\d/));
+  if (
+    !sign ||
+    isUnit ||
+    isStray ||
+    belongsToNext(line, sign, price, next, habits)
+  ) {
+    return;
+  }
+  if (outranks(sign, price.sign)) {
+    price.sign = sign;
+    price.end = sign.end;
+  } else if (!sign.hint && !isSpacedLetter(line.text[sign.end])) {
+    price.end = sign.end;
+  }
+};
+
+const takeSignBefore = (line, price, taken, habits) => {
+  const sign = signBefore(line, price.start, habits);
+  // A lone letter before a space is a size or a word more often than a sign.
+  const isLoose =
+    sign?.hint &&
+    sign.end < price.start &&
+    /^[sml]$/.test(line.folded.slice(sign.start, sign.end)) &&
+    sign.start > 0;
+  if (sign && sign.start >= taken && !isLoose) {
+    price.sign = sign;
+    price.start = sign.start;
+  }
+};
+
+const valueOf = (price, habits) => {
+  if (price.value !== undefined) {
+    return price.value && {amount: price.value, decimals: 0, han: true};
+  }
+  const read = readNumeral(
+    price.numeral,
+    habitsOf(price.sign?.currency ?? habits.currency),
+  );
+  const fraction = price.raised || price.fraction;
+  if (!read || !fraction) {
+    return read;
+  }
+  const decimals = read.decimals + fraction.length;
+  const amount = Number(
+    (read.amount + Number(fraction) / 10 ** decimals).toFixed(decimals),
+  );
+  return {...read, amount, decimals, eitherWay: null};
+};
+
+/**
+ * Every number of a line with the sign, multiplier and subunits that belong to it:
+ * {start, end, digitsStart, digitsEnd, amount, decimals, sign, factor, ...}.
+ */
+export const findAmounts = (line, habits) => {
+  const numbers = findNumbers(line, habits);
+  const amounts = [];
+  let taken = 0;
+  for (let i = 0; i < numbers.length; i++) {
+    const price = {
+      ...numbers[i],
+      digitsStart: numbers[i].start,
+      digitsEnd: numbers[i].end,
+    };
+    takeSignBefore(line, price, taken, habits);
+    if (takeMultiplier(line, price, numbers[i + 1], habits)) {
+      i++;
+    }
+    const signsEnd = price.end;
+    takeSignAfter(line, price, numbers[i + 1], habits);
+    const mayHaveSubunits =
+      price.end > signsEnd &&
+      !price.factor &&
+      !price.raised &&
+      !price.sign.divisor &&
+      !/[.,]\d\d?$/.test(price.numeral);
+    if (mayHaveSubunits && takeSubunits(line, price, numbers[i + 1], habits)) {
+      i++;
+    }
+    taken = price.end;
+    const value = valueOf(price, habits);
+    if (value) {
+      const factor = (price.factor ?? 1) / (price.sign?.divisor ?? 1);
+      const amount =
+        price.factor > 1e3 && value.eitherWay ? value.eitherWay : value.amount;
+      amounts.push({...price, ...value, amount: scaled(amount, factor)});
+    }
+  }
+  return amounts;
+};

@@ -1,0 +1,114 @@
+import {COUNTERS, EACH, FOR, MEASURES, PER, QUALIFIERS} from '../data/words.js';
+import {skipAhead, skipBack, wordAfter, wordBefore} from './lexicon.js';
+import {printedText} from './lineText.js';
+import {matchAt} from './numbers.js';
+
+const UNIT = /(?:\d{1,4}(?:[.,]\d)? ?)?[\p{L}\p{M}\ufffd]{1,12}/uy;
+const COUNT = /(?:^|[^\d.,])([1-9]\d?) ?([\p{L}.]{0,12}) ?$/u;
+const OPENING = ' (（[*,';
+
+const unitAt = (line, index) => {
+  const start = skipAhead(line.text, index);
+  const unit = matchAt(UNIT, line.text, start);
+  return (
+    unit && {
+      unit: printedText(line, start, start + unit[0].length),
+      end: start + unit[0].length,
+    }
+  );
+};
+
+const isKnownUnit = (line, {unit, end}) =>
+  [MEASURES, COUNTERS, EACH].some(
+    list => wordBefore(list, line.folded, end, '') && unit,
+  );
+
+/** "/kg", "per 100g" or "each" after a price, as {unit, end}. */
+export const unitOfPrice = (line, price, next) => {
+  const slash = skipAhead(line.text, price.end);
+  if (line.text[slash] === '/') {
+    const found = unitAt(line, slash + 1);
+    // In "50/60฿" and "45K/55K" the slash parts two prices.
+    const isPrice = next?.start < found?.end && (next.sign || next.factor);
+    return isPrice ? null : found;
+  }
+  const per = wordAfter(PER, line.folded, price.end);
+  const found = per && unitAt(line, per.end);
+  if (
+    found &&
+    (isKnownUnit(line, found) || line.folded.startsWith('per', per.start))
+  ) {
+    return found;
+  }
+  const each = wordAfter(EACH, line.folded, price.end, OPENING);
+  return each && {unit: printedText(line, each.start, each.end), end: each.end};
+};
+
+/** The count of "3 for £10", "2/$5" or "2本 380円", as {count, start}. */
+export const countOfPrice = (line, price) => {
+  const link = wordBefore(FOR, line.folded, price.start);
+  const end = link?.start ?? price.start;
+  const from = Math.max(0, end - 18);
+  const match = COUNT.exec(line.folded.slice(from, end));
+  if (!match || Number(match[1]) < 2) {
+    return null;
+  }
+  const start = from + match.index + match[0].indexOf(match[1]);
+  const linkText = link && line.folded.slice(link.start, link.end);
+  const isCounted =
+    wordAfter(COUNTERS, line.folded, start + match[1].length) &&
+    /^[^a-z]/.test(match[2]);
+  // "2 x 1,50" on a receipt is two at that price, and "50/60" is two prices.
+  const isLinked =
+    link &&
+    !/^[x×]$/.test(linkText) &&
+    (linkText !== '/' ||
+      (!match[2] &&
+        Number(match[1]) <= 12 &&
+        (price.sign?.start === price.start || price.decimals === 2)));
+  return isLinked || (isCounted && !/^[人名인]/.test(match[2]))
+    ? {count: Number(match[1]), start}
+    : null;
+};
+
+const hasMinus = (line, price, previous) => {
+  const before = line.text.slice(Math.max(0, price.start - 2), price.start);
+  const leads =
+    /(?:^|[\s(:])[-▲△]$/.test(before) &&
+    previous?.end !== skipBack(line.text, price.start, ' -');
+  const trails = price.dashed && price.decimals === 2;
+  return leads || trails;
+};
+
+/** The kinds of qualifier that words and signs around a price give it. */
+export const kindsOfPrice = (line, price, previous, next) => {
+  const kinds = Object.keys(QUALIFIERS).filter(kind => {
+    const before = wordBefore(
+      QUALIFIERS[kind].before,
+      line.folded,
+      price.start,
+      ' :)-',
+    );
+    const after = wordAfter(
+      QUALIFIERS[kind].after,
+      line.folded,
+      price.unitEnd,
+      OPENING,
+    );
+    // In "680円(税込748円)" the word is about the second price.
+    const leadsNext =
+      after &&
+      next &&
+      wordBefore(QUALIFIERS[kind].before, line.folded, next.start, ' :')
+        ?.end === after.end;
+    return before || (after && !leadsNext);
+  });
+  const isOpenRange = /^ ?[~〜]\s*$/.test(line.text.slice(price.end));
+  return [
+    ...new Set([
+      ...kinds,
+      ...(hasMinus(line, price, previous) ? ['discount'] : []),
+      ...(isOpenRange ? ['from'] : []),
+    ]),
+  ];
+};

@@ -1,0 +1,48 @@
+import {foreignSigns} from './currencyHabits.js';
+import {isSpacedLetter, skipAhead, skipBack} from './lexicon.js';
+
+const GAP = ' \t';
+
+const sizeOf = match => (match ? match.end - match.start : 0);
+
+// The source currency has the first claim on a sign, unless it is only a hint of it.
+const choose = (local, foreign) => {
+  const localWins =
+    sizeOf(local) > sizeOf(foreign) ||
+    (sizeOf(local) === sizeOf(foreign) && !local?.value.hint);
+  const match = localWins ? local : foreign;
+  return match && {start: match.start, end: match.end, ...match.value};
+};
+
+// A reader drops the space in "Total$5" and "PizzaRM12" more often than a word ends in a sign.
+const gluedSymbol = ({text}, end, habits) => {
+  const symbol = /(?:RM|Rp|Rs)\.?$/.exec(text.slice(Math.max(0, end - 3), end));
+  const start = end - (symbol?.[0].length ?? 0);
+  const match = symbol && habits.signs.startingAt(symbol[0].toLowerCase(), 0);
+  return match && /[a-z]/.test(text[start - 1] ?? '')
+    ? {start, end, ...match.value}
+    : null;
+};
+
+/** The currency sign that ends just before `index`: {start, end, currency, explicit, ...}. */
+export const signBefore = (line, index, habits) => {
+  const end = skipBack(line.text, index, GAP);
+  const sign = choose(
+    habits.signs.endingAt(line.folded, end),
+    foreignSigns().endingAt(line.text, end),
+  );
+  const onlyFollows = sign && (sign.divisor || sign.wordy || sign.spelled);
+  return onlyFollows ? null : (sign ?? gluedSymbol(line, end, habits));
+};
+
+/** The currency sign that starts just after `index`. */
+export const signAfter = (line, index, habits) => {
+  const start = skipAhead(line.text, index, GAP);
+  const sign = choose(
+    habits.signs.startingAt(line.folded, start),
+    foreignSigns().startingAt(line.text, start),
+  );
+  const startsPhrase =
+    sign?.wordy && isSpacedLetter(line.text[skipAhead(line.text, sign.end)]);
+  return startsPhrase ? null : sign;
+};

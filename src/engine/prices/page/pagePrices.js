@@ -1,0 +1,60 @@
+import {thicknessOf} from '../../ocr/quads.js';
+import {RECEIPT_WORDS} from '../data/words.js';
+import {findCandidates} from '../notation/candidates.js';
+import {habitsOf} from '../notation/currencyHabits.js';
+import {holdsWord} from '../notation/lexicon.js';
+import {findColumns} from './columns.js';
+import {digitsOf, spanOf} from './items.js';
+import {choosePrices} from './judge.js';
+import {partOfCell} from './layout.js';
+import {settleAmounts} from './readings.js';
+import {joinSplitPrices, loneSignOf} from './splitPrices.js';
+import {describeSurroundings} from './surroundings.js';
+
+const placed = (price, text, lineIndex, frame, source) => {
+  const rest = text.text.slice(0, price.start) + text.text.slice(price.unitEnd);
+  Object.assign(price, {
+    text,
+    lineIndex,
+    frame,
+    cell: partOfCell(
+      frame.cells[lineIndex],
+      spanOf(text, price.start, price.end),
+    ),
+    currency: price.sign?.currency ?? source,
+    printed: price.amount,
+    alone: rest.length <= 8 && rest.replace(/[^\p{L}\d]/gu, '').length <= 1,
+  });
+  price.confidence = Math.min(
+    1,
+    ...digitsOf(price).map(({confidence}) => confidence),
+  );
+  return price;
+};
+
+/** The prices of a page in one source currency, and the currencies of signs that stand alone. */
+export const readPage = (lines, texts, frameOf, currency) => {
+  const habits = habitsOf(currency);
+  const joined = joinSplitPrices(lines, texts, frameOf, habits);
+  const candidates = joined.flatMap((text, index) =>
+    (text ? findCandidates(text, habits) : []).map(price =>
+      placed(price, text, index, frameOf(lines[index]), currency),
+    ),
+  );
+  settleAmounts(candidates, texts, habits);
+  findColumns(candidates);
+  describeSurroundings(candidates, texts);
+  const isReceipt =
+    candidates.length > 0 &&
+    texts.some(({folded}) => holdsWord(RECEIPT_WORDS, folded));
+  const sized = lines.map(({text, quad}) => ({text, size: thicknessOf(quad)}));
+  return {
+    prices: choosePrices(candidates, sized, habits, isReceipt),
+    headings: joined
+      .map(text => text && loneSignOf(text, habits))
+      .filter(
+        sign => sign?.explicit && !sign.wordy && sign.end - sign.start > 1,
+      )
+      .map(sign => sign.currency),
+  };
+};
