@@ -3,4 +3,8 @@ import {name} from './app.json';
 import {App} from './src/App';
 import {boot} from './src/boot';
 
-AppRegistry.registerComponent(name, () => () => <App {...boot()} />);
+// Android also runs this file with no screen. Booting registers the background task and the
+// handler of notification taps.
+const app = boot();
+
+AppRegistry.registerComponent(name, () => () => <App {...app} />);

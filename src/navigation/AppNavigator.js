@@ -6,7 +6,14 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {Platform, StatusBar} from 'react-native';
 import {useSelector} from 'react-redux';
-import {Onboarding, PairPicker} from 'components';
+import {
+  LanguagePacks,
+  SavedScan,
+  ScanResult,
+  Onboarding,
+  PairPicker,
+  Paywall,
+} from 'components';
 import {useColors, useIsDark} from 'theme';
 import {displayName} from '../../app.json';
 import {ROUTE} from './routes';
@@ -51,6 +58,13 @@ export const AppNavigator = () => {
           <>
             <Stack.Screen name={ROUTE.tabs} component={Tabs} />
             <Stack.Screen name={ROUTE.pairPicker} component={PairPicker} />
+            <Stack.Screen name={ROUTE.paywall} component={Paywall} />
+            <Stack.Screen name={ROUTE.scanResult} component={ScanResult} />
+            <Stack.Screen name={ROUTE.savedScan} component={SavedScan} />
+            <Stack.Screen
+              name={ROUTE.languagePacks}
+              component={LanguagePacks}
+            />
           </>
         ) : (
           <Stack.Screen name={ROUTE.onboarding} component={Onboarding} />

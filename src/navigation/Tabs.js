@@ -1,10 +1,11 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon} from 'common/Icon/Icon';
-import {Converter} from 'components';
+import {History, Scanner, Converter} from 'components';
 import strings from 'localization';
 import {typography, useColors} from 'theme';
 import {ROUTE} from './routes';
+import {useRequestedScreens} from './useRequestedScreens';
 
 const Tab = createBottomTabNavigator();
 
@@ -22,7 +23,8 @@ const iconOf =
   route =>
   ({color}) => <Icon name={ICONS[route.name]} size={24} color={color} />;
 
-export const Tabs = () => {
+export const Tabs = ({navigation}) => {
+  useRequestedScreens(navigation);
   const colors = useColors();
   const {bottom} = useSafeAreaInsets();
   return (
@@ -42,7 +44,9 @@ export const Tabs = () => {
         },
         tabBarStyle: {height: BAR_HEIGHT + bottom},
       })}>
+      <Tab.Screen name={ROUTE.scanner} component={Scanner} />
       <Tab.Screen name={ROUTE.converter} component={Converter} />
+      <Tab.Screen name={ROUTE.history} component={History} />
     </Tab.Navigator>
   );
 };

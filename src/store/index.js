@@ -1,5 +1,6 @@
 import {configureStore} from '@reduxjs/toolkit';
 import createSagaMiddleware from 'redux-saga';
+import {checkInBackground} from './alerts/backgroundSaga';
 import {createPersistence} from './persistence/createPersistence';
 import reducer from './reducers';
 import rootSaga from './sagas';
@@ -16,6 +17,7 @@ export const createAppStore = services => {
     middleware: () => [sagas],
   });
   sagas.run(rootSaga);
+  services.background.register(() => sagas.run(checkInBackground).toPromise());
   return {...store, run: sagas.run};
 };
 

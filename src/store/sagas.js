@@ -1,9 +1,27 @@
 import {call, spawn} from 'redux-saga/effects';
+import backgroundSaga from './alerts/backgroundSaga';
+import noticesSaga from './alerts/noticesSaga';
+import alertsSaga from './alerts/saga';
 import foregroundSaga from './app/saga';
+import historySaga from './history/saga';
+import packsSaga from './packs/saga';
+import scanSaga from './scan/saga';
 import {loadStorage, saveChanges} from './persistence/saga';
+import premiumSaga from './premium/saga';
+import ratesSaga from './rates/saga';
+import watchlistSaga from './watchlist/saga';
 
 const sagas = [
   saveChanges,
+  historySaga,
+  packsSaga,
+  scanSaga,
+  premiumSaga,
+  ratesSaga,
+  watchlistSaga,
+  alertsSaga,
+  noticesSaga,
+  backgroundSaga,
   // Last, so that every other saga hears of the launch.
   foregroundSaga,
 ];

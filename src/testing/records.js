@@ -26,6 +26,33 @@ export const ratesRecord = ({
   rates,
 });
 
+/** Favorites from texts like 'USD-JPY', which are also their ids. */
+export const pairRecords = (...ids) =>
+  ids.map((id, order) => {
+    const [from, to] = id.split('-');
+    const createdAt = new Date(Date.UTC(2026, 0, 1, 0, order)).toISOString();
+    return {id, from, to, order, createdAt};
+  });
+
+export const alertRecord = changes => ({
+  id: 'a1',
+  pairId: 'USD-JPY',
+  direction: 'above',
+  target: 150,
+  state: 'active',
+  lastTriggeredAt: null,
+  ...changes,
+});
+
+/** Spread into `records` for a subscriber, whose subscription runs out at `endsAt` if given. */
+export const premiumRecords = (endsAt = null) => {
+  const now = new Date().toISOString();
+  return {
+    billing: {startedAt: now, months: 12, endsAt},
+    entitlement: {premium: true, expiresAt: endsAt, checkedAt: now},
+  };
+};
+
 /** As storage holds them: an onboarded user with fresh rates, unless a record is set to null. */
 export const storedRecords = records =>
   Object.fromEntries(

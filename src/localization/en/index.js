@@ -1,10 +1,24 @@
+import {alerts} from './alerts';
 import {common, currency, storage, tabs, typedNumber} from './common';
 import {converter, pairPicker} from './converter';
+import {history} from './history';
+import {price, scanner, scanResult} from './scan';
+import {translation} from './translation';
 import {onboarding} from './onboarding';
+import {paywall} from './paywall';
+import {rates} from './rates';
 
 export default {
+  alerts,
+  paywall,
+  rates,
   converter,
+  history,
   onboarding,
+  price,
+  scanner,
+  scanResult,
+  translation,
   pairPicker,
   common,
   currency,

@@ -19,14 +19,77 @@ const settings = v.object({
   onboarded: v.boolean(),
 });
 
-const rateSnapshot = v.object({
-  base: code,
+const stamp = {
   date: day,
   fetchedAt: instant,
+  source: v.optional(v.picklist(['ecb', 'blend', 'sample']), 'ecb'),
+};
+
+const rateSnapshot = v.object({
+  base: code,
+  ...stamp,
   rates: v.record(code, rate),
+  stamps: v.optional(v.record(code, v.object(stamp)), {}),
 });
 
-const usage = v.object({day, scansUsed: count});
+// Thousands of numbers, read at each launch, so they skip the cost of a schema each.
+const dayRates = v.custom(
+  rates =>
+    rates &&
+    Object.values(rates).every(value => Number.isFinite(value) && value > 0),
+);
+
+const rateHistory = v.object({
+  days: v.record(day, dayRates),
+  through: v.object({history: v.optional(day), others: v.optional(day)}),
+});
+
+const lastRefresh = v.object({
+  at: instant,
+  outcome: v.picklist([
+    'complete',
+    'partial',
+    'outdated',
+    'offline',
+    'timeout',
+    'refused',
+    'malformed',
+  ]),
+});
+
+const pair = v.object({
+  id,
+  from: code,
+  to: code,
+  order: count,
+  createdAt: instant,
+});
+
+const flag = v.optional(v.boolean(), false);
+
+const alert = v.object({
+  id,
+  pairId: id,
+  direction: v.picklist(['above', 'below']),
+  target: rate,
+  state: v.picklist(['active', 'triggered', 'paused']),
+  lastTriggeredAt: v.nullable(instant),
+  trigger: v.nullish(v.object({rate, date: day}), null),
+  pausedBy: v.nullish(v.picklist(['user', 'lapse']), null),
+  arming: v.optional(count, 0),
+  locked: flag,
+  noticePending: flag,
+  unseen: flag,
+});
+
+const entitlement = v.object({
+  premium: v.boolean(),
+  expiresAt: v.nullable(instant),
+  renews: flag,
+  checkedAt: instant,
+});
+
+const usageCounter = v.object({day, scansUsed: count});
 
 /**
  * One storage key each, with the part of the state that it holds.
@@ -36,7 +99,12 @@ const usage = v.object({day, scansUsed: count});
 export const RECORDS = {
   settings: {shape: settings, select: state => state.settings},
   rates: {shape: rateSnapshot, select: state => state.rates.snapshot},
-  usage: {shape: usage, select: state => state.usage},
+  rateHistory: {shape: rateHistory, select: state => state.rates.history},
+  lastRefresh: {shape: lastRefresh, select: state => state.rates.lastRefresh},
+  pairs: {list: pair, select: state => state.watchlist},
+  alerts: {list: alert, select: state => state.alerts.items},
+  entitlement: {shape: entitlement, select: state => state.premium.entitlement},
+  usage: {list: usageCounter, select: state => state.usage},
 };
 
 const box = v.object({
@@ -65,6 +133,7 @@ const scanItem = v.object({
 
 /** One key per scan, in a database of its own. Boxes are in pixels of `width` by `height`. */
 export const SCAN = v.object({
+  format: v.literal(1),
   id,
   createdAt: instant,
   sourceCurrency: code,
@@ -76,6 +145,11 @@ export const SCAN = v.object({
   height: count,
   items: v.array(scanItem),
   lines: v.array(
-    v.object({text: v.string(), translatedText: v.nullable(v.string()), box}),
+    v.object({
+      text: v.string(),
+      translatedText: v.nullable(v.string()),
+      box,
+      inItem: v.boolean(),
+    }),
   ),
 });

@@ -1,0 +1,1 @@
+export const INTERVAL_MINUTES = 4 * 60;
