@@ -42,7 +42,10 @@ export default defineConfig({
       silent: true,
     }),
   ],
-  optimizeDeps: {rolldownOptions: {plugins: [worklets]}},
+  optimizeDeps: {
+    include: ['onnxruntime-web/wasm', 'comlink'],
+    rolldownOptions: {plugins: [worklets]},
+  },
   worker: {format: 'es'},
   server: {headers},
   build: {

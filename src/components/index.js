@@ -8,3 +8,5 @@ export {SavedScan} from './History/SavedScan';
 export {LanguagePacks} from './LanguagePacks/LanguagePacks';
 export {Scanner} from './Scanner/Scanner';
 export {ScanResult} from './ScanResult/ScanResult';
+export {Credits} from './Credits/Credits';
+export {Settings} from './Settings/Settings';

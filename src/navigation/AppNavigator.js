@@ -7,6 +7,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {Platform, StatusBar} from 'react-native';
 import {useSelector} from 'react-redux';
 import {
+  Credits,
   LanguagePacks,
   SavedScan,
   ScanResult,
@@ -65,6 +66,7 @@ export const AppNavigator = () => {
               name={ROUTE.languagePacks}
               component={LanguagePacks}
             />
+            <Stack.Screen name={ROUTE.credits} component={Credits} />
           </>
         ) : (
           <Stack.Screen name={ROUTE.onboarding} component={Onboarding} />

@@ -1,7 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon} from 'common/Icon/Icon';
-import {History, Scanner, Converter} from 'components';
+import {History, Settings, Scanner, Converter} from 'components';
 import strings from 'localization';
 import {typography, useColors} from 'theme';
 import {ROUTE} from './routes';
@@ -47,6 +47,7 @@ export const Tabs = ({navigation}) => {
       <Tab.Screen name={ROUTE.scanner} component={Scanner} />
       <Tab.Screen name={ROUTE.converter} component={Converter} />
       <Tab.Screen name={ROUTE.history} component={History} />
+      <Tab.Screen name={ROUTE.settings} component={Settings} />
     </Tab.Navigator>
   );
 };

@@ -1,4 +1,4 @@
-import {act, render} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {App} from '../App';
 import {settle, startApp} from './startApp';
 
@@ -8,4 +8,10 @@ export const renderApp = async options => {
   render(<App {...app} />);
   await act(settle);
   return app;
+};
+
+/** Presses the topmost button of that name, and waits for what follows. */
+export const press = async name => {
+  fireEvent.press(screen.getAllByRole('button', {name}).at(-1));
+  await act(settle);
 };

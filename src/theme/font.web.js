@@ -6,3 +6,6 @@ export const font = (face, size, lineHeight) => ({
   fontSize: rem(size),
   lineHeight: lineHeight && rem(lineHeight),
 });
+
+export const fontScale = () =>
+  parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;

@@ -3,6 +3,7 @@ import {dark, light} from './colors';
 import {font} from './font';
 
 export {overlay} from './colors';
+export {fontScale} from './font';
 
 export const space = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24};
 export const radius = {sm: 8, card: 12, sheet: 20, pill: 999};

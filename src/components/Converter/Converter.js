@@ -5,6 +5,8 @@ import {AmountField} from 'common/AmountField/AmountField';
 import {IconButton} from 'common/Button/Button';
 import {Card} from 'common/Card/Card';
 import {PairChip} from 'common/PairChip/PairChip';
+import {MissingRates} from 'common/RatesAge/MissingRates';
+import {RatesAge} from 'common/RatesAge/RatesAge';
 import {Screen} from 'common/Screen/Screen';
 import {Caption, Money} from 'common/Text/Text';
 import {convert, crossRate} from 'engine/money/convert';
@@ -33,7 +35,9 @@ export const Converter = () => {
     <Screen tab title={strings.tabs.Converter}>
       <View style={styles.bar}>
         <PairChip />
+        <RatesAge pair={pair} />
       </View>
+      <MissingRates pair={pair} />
       <Card>
         <AmountField
           label={text.amountIn(currencyInfo(from).name)}

@@ -6,18 +6,21 @@ import {RowGroup} from 'common/Card/Card';
 import {CurrencyRow} from 'common/CurrencyPicker/CurrencyPicker';
 import {Screen} from 'common/Screen/Screen';
 import {Caption, Text} from 'common/Text/Text';
+import {LanguageRow} from 'common/Translation/LanguageRow';
 import {currencyOfRegion} from 'engine/money/currencies';
+import {supportedLanguageOf} from 'engine/translation/languages';
 import {useServices} from 'hooks/useServices';
 import strings from 'localization';
 import {onboardingFinished, withSide} from 'store/settings/slice';
 import {useStyles} from './styles';
+import {TagArt} from './TagArt';
 
 const text = strings.onboarding;
 
 export const Onboarding = () => {
   const styles = useStyles();
   const dispatch = useDispatch();
-  const {device} = useServices();
+  const {camera, device} = useServices();
   const [pair, setPair] = useState(() =>
     withSide(
       {from: 'EUR', to: 'USD'},
@@ -25,11 +28,22 @@ export const Onboarding = () => {
       currencyOfRegion(device.region) ?? 'USD',
     ),
   );
-  const finish = () =>
-    dispatch(onboardingFinished({...pair, translationLang: 'en'}));
+  const [translationLang, setLanguage] = useState(
+    supportedLanguageOf(device.languageTag),
+  );
+  const [asking, setAsking] = useState(false);
+  const choose = side => code => setPair(withSide(pair, side, code));
+  const finish = async () => {
+    setAsking(true);
+    // Whatever the answer, the Scanner explains it.
+    await Promise.allSettled([camera.requestPermission()]);
+    dispatch(onboardingFinished({...pair, translationLang}));
+  };
   return (
-    <Screen footer={<Button title={text.start} onPress={finish} />}>
+    <Screen
+      footer={<Button title={text.start} busy={asking} onPress={finish} />}>
       <View style={styles.welcome}>
+        <TagArt />
         <Text role="heading" variant="title">
           {text.title}
         </Text>
@@ -37,15 +51,16 @@ export const Onboarding = () => {
       </View>
       <RowGroup>
         <CurrencyRow
-          title={text.homeCurrency}
+          title={strings.settings.homeCurrency}
           value={pair.to}
-          onChange={code => setPair(withSide(pair, 'to', code))}
+          onChange={choose('to')}
         />
         <CurrencyRow
-          title={text.sourceCurrency}
+          title={strings.settings.sourceCurrency}
           value={pair.from}
-          onChange={code => setPair(withSide(pair, 'from', code))}
+          onChange={choose('from')}
         />
+        <LanguageRow value={translationLang} onChange={setLanguage} />
       </RowGroup>
       <Caption>{text.next}</Caption>
     </Screen>

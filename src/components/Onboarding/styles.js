@@ -1,5 +1,10 @@
-import {space, themedStyles} from 'theme';
+import {radius, space, themedStyles} from 'theme';
 
-export const useStyles = themedStyles(() => ({
-  welcome: {gap: space.sm, paddingTop: space.lg, paddingBottom: space.sm},
+export const useStyles = themedStyles(colors => ({
+  welcome: {gap: space.sm, paddingTop: space.md, paddingBottom: space.sm},
+  art: {
+    marginBottom: space.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.tint,
+  },
 }));

@@ -5,7 +5,8 @@ import {Screen} from 'common/Screen/Screen';
 import {Segments} from 'common/Segments/Segments';
 import strings from 'localization';
 import {selectActivePair} from 'store/settings/selectors';
-import {pairSideChosen} from 'store/settings/slice';
+import {pairActivated, pairSideChosen} from 'store/settings/slice';
+import {Favorites} from './Favorites';
 import {styles} from './styles';
 
 const text = strings.pairPicker;
@@ -32,6 +33,12 @@ export const PairPicker = ({navigation}) => {
       />
       <CurrencyList
         selected={pair[side]}
+        header={
+          <Favorites
+            active={pair}
+            onPick={favorite => choose(pairActivated(favorite))}
+          />
+        }
         onPick={code => choose(pairSideChosen({side, code}))}
       />
     </Screen>

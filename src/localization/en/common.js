@@ -46,6 +46,7 @@ export const storage = {
   failedTitle: 'Your data could not be opened',
   failed:
     'Nothing has been changed or deleted. Free some space on this device and try again.',
+  otherTab: 'Close the app’s other tab to go on here.',
   tooNewTitle: 'Update the app',
   tooNew:
     'Your data was saved by a newer version. It is untouched, and opens again after the update.',

@@ -3,6 +3,7 @@ import {common, currency, storage, tabs, typedNumber} from './common';
 import {converter, pairPicker} from './converter';
 import {history} from './history';
 import {price, scanner, scanResult} from './scan';
+import {credits, settings} from './settings';
 import {translation} from './translation';
 import {onboarding} from './onboarding';
 import {paywall} from './paywall';
@@ -19,6 +20,8 @@ export default {
   scanner,
   scanResult,
   translation,
+  credits,
+  settings,
   pairPicker,
   common,
   currency,

@@ -117,15 +117,8 @@ export const createPreview = openStream => {
 };
 
 export const createCamera = () => ({
-  async permission() {
-    // Not every browser can tell without asking.
-    const status = await navigator.permissions
-      ?.query({name: 'camera'})
-      .catch(() => null);
-    return ['granted', 'denied'].includes(status?.state)
-      ? status.state
-      : 'unasked';
-  },
+  // A browser asks when the Preview starts, and the Preview reports a refusal.
+  permission: async () => 'granted',
   // Any other failure is the Preview's to report.
   requestPermission: () =>
     openWebcam()

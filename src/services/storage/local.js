@@ -20,6 +20,7 @@ const createDatabase = () => {
         database.entries.set(key, value),
       );
     },
+    clear: () => database.removeMany([...database.entries.keys()]),
     removeMany: async keys => {
       await database.beforeWrite({});
       keys.forEach(key => database.entries.delete(key));

@@ -1,0 +1,60 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useNumbers} from 'hooks/useNumbers';
+import strings from 'localization';
+import {space} from 'theme';
+import {AmountField} from '../AmountField/AmountField';
+import {Button} from '../Button/Button';
+import {CurrencyRow} from '../CurrencyPicker/CurrencyPicker';
+import {Sheet} from '../Sheet/Sheet';
+import {Caption} from '../Text/Text';
+
+const text = strings.price;
+
+const styles = StyleSheet.create({row: {marginHorizontal: -space.lg}});
+
+/** Corrects one item. `onChange` gets {amount, currency} or {removed: true}. */
+export const PriceEditor = ({item, onChange, onClose}) => {
+  const numbers = useNumbers();
+  const [typed, setTyped] = useState(numbers.typed(item.amount));
+  const [currency, setCurrency] = useState(item.currency);
+  const {value: amount, error} = numbers.parse(typed);
+  const finish = change => {
+    onChange(change);
+    onClose();
+  };
+  const submit = () => !error && finish({amount, currency});
+  return (
+    <Sheet title={text.edit} onClose={onClose}>
+      <Caption>
+        {text.readAs([item.label, item.priceText].filter(Boolean).join(' '))}
+      </Caption>
+      <AmountField
+        required
+        selectTextOnFocus
+        label={text.amount}
+        currency={currency}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={submit}
+      />
+      <View style={styles.row}>
+        <CurrencyRow
+          title={text.currency}
+          value={currency}
+          onChange={setCurrency}
+        />
+      </View>
+      <Button
+        title={strings.common.done}
+        disabled={Boolean(error)}
+        onPress={submit}
+      />
+      <Button
+        kind="plain"
+        title={text.notAPrice}
+        onPress={() => finish({removed: true})}
+      />
+    </Sheet>
+  );
+};

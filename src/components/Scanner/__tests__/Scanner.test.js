@@ -1,0 +1,130 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {createLocalCamera} from 'services/camera/local';
+import {createLocalRecognizer} from 'services/recognizer/local';
+import {createLocalTranslator} from 'services/translator/local';
+import {settingsRecord} from 'testing/records';
+import {press, renderApp} from 'testing/renderApp';
+import {settle} from 'testing/startApp';
+
+const SHUTTER = 'Freeze and list the prices';
+
+const freeze = async (text, settings, options) => {
+  const app = await renderApp({
+    recognizer: createLocalRecognizer({text}),
+    records: {settings: settingsRecord(settings)},
+    ...options,
+  });
+  await press(SHUTTER);
+  return app;
+};
+const items = () => screen.getAllByTestId('scan-item');
+
+describe('the camera', () => {
+  test('a denied camera leads to system settings, and works on return', async () => {
+    const camera = createLocalCamera({permission: 'denied'});
+    const {services} = await renderApp({camera});
+    await press('Open settings');
+    expect(camera.state.settingsOpened).toBeTruthy();
+    camera.setPermission('granted');
+    for (const foreground of [false, true]) {
+      act(() => services.device.setForeground(foreground));
+      await act(settle);
+    }
+    expect(screen.getByRole('button', {name: SHUTTER})).toBeEnabled();
+  });
+
+  test('with no camera a photo can still be scanned', async () => {
+    await renderApp({camera: createLocalCamera({error: 'noCamera'})});
+    expect(screen.getByText('No camera found')).toBeOnTheScreen();
+    await press('Scan a photo');
+    expect(items()[0]).toHaveTextContent(/€10.00/);
+  });
+
+  test('without models it says why and offers the Converter', async () => {
+    await renderApp({recognizer: createLocalRecognizer({failure: 'noModels'})});
+    expect(screen.getByText(/models are missing/)).toBeOnTheScreen();
+    await press('Type an amount instead');
+    expect(screen.getByLabelText('Amount in Thai Baht')).toBeOnTheScreen();
+  });
+
+  test('without live frames the shutter still works', async () => {
+    await renderApp({camera: createLocalCamera({liveFrames: false})});
+    expect(screen.getByText(/Press the shutter/)).toBeOnTheScreen();
+    await press(SHUTTER);
+    expect(items()[0]).toHaveTextContent(/€10.00/);
+  });
+
+  test('torch, zoom and focus reach it, and leaving the screen stops it', async () => {
+    const camera = createLocalCamera({
+      abilities: {hasTorch: true, maxZoom: 3, canFocus: true},
+    });
+    await renderApp({camera});
+    fireEvent.press(screen.getByRole('switch', {name: 'Torch'}));
+    await press(/^Zoom/);
+    fireEvent(screen.getByTestId('focus-area'), 'pressIn', {
+      nativeEvent: {locationX: 30, locationY: 40},
+    });
+    expect(camera.state).toMatchObject({
+      active: true,
+      torch: true,
+      zoom: 2,
+      focus: {x: 30, y: 40},
+    });
+    await press(/^Converter/);
+    expect(camera.state).toMatchObject({active: false, torch: false});
+  });
+});
+
+describe('the result', () => {
+  test('an amount is corrected to 0 or more, and is not dropped without a question', async () => {
+    await freeze('Silk scarf ฿380');
+    fireEvent.press(items()[0]);
+    fireEvent.changeText(screen.getByLabelText('Amount'), '-5');
+    expect(screen.getByRole('button', {name: 'Done'})).toBeDisabled();
+    fireEvent.changeText(screen.getByLabelText('Amount'), '760,0');
+    await press('Done');
+    expect(items()[0]).toHaveTextContent(/€20.00/);
+    await press('Back');
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+    await press('Leave');
+    expect(screen.getByText('9 scans left today')).toBeOnTheScreen();
+  });
+
+  test('a guess says so, and one tap corrects it', async () => {
+    await freeze('Americano 4.5\nLatte 5.0\nMocha 5.5', {from: 'KRW'});
+    expect(items()[2]).toHaveTextContent(/₩5,500/);
+    expect(screen.getAllByText('Thousands assumed')).toHaveLength(3);
+    await press('Use ₩5.5');
+    expect(items()[2]).toHaveTextContent(/₩5.5$/);
+  });
+
+  test('a page in another currency offers it with one tap', async () => {
+    const {store} = await freeze('Soup 5,50 €\nSalad 7,00 €\nSteak 19,00 €', {
+      to: 'USD',
+    });
+    await press('Use EUR');
+    expect(store.getState().settings.activePair).toEqual({
+      from: 'EUR',
+      to: 'USD',
+    });
+    expect(screen.queryByText(/These prices look like/)).toBeNull();
+  });
+
+  test('a missing pack is offered, and a failed download can be repeated', async () => {
+    const translator = createLocalTranslator({ready: []});
+    await freeze(
+      'ねぎま 180円',
+      {from: 'JPY', translateOn: true},
+      {translator},
+    );
+    expect(
+      screen.getByText(/^Translation unavailable without the Japanese pack/),
+    ).toBeOnTheScreen();
+    translator.failDownloads(true);
+    await press('Download');
+    expect(items()[0]).toHaveTextContent(/^ねぎま/);
+    translator.failDownloads(false);
+    await press('Try again');
+    expect(items()[0]).toHaveTextContent(/^Chicken skewerねぎま/);
+  });
+});

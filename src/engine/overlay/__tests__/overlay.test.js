@@ -1,0 +1,91 @@
+import fc from 'fast-check';
+import {boxMapper, sharedArea} from '../boxes.js';
+import {placeTags} from '../placeTags.js';
+
+const bounds = {x: 0, y: 0, width: 390, height: 600};
+const tagFor = (box, id) => ({
+  id,
+  box,
+  sides: ['right', 'left', 'above', 'below'],
+  forms: [
+    {width: 120, height: 26},
+    {width: 50, height: 18},
+  ],
+});
+const place = (boxes, previous) =>
+  placeTags(boxes.map(tagFor), {bounds, keepClear: boxes, previous});
+
+test.each([
+  [
+    'cover',
+    {width: 1200, height: 600},
+    {x: 150, y: 300, width: 100, height: 50},
+  ],
+  [
+    'cover',
+    {width: 600, height: 2400},
+    {x: 150, y: 300, width: 50, height: 25},
+  ],
+  [
+    'contain',
+    {width: 1200, height: 600},
+    {x: 150, y: 300, width: 25, height: 12.5},
+  ],
+])(
+  '%s keeps the centre of a %j frame at the centre',
+  (fit, frame, expected) => {
+    const box = {
+      x: frame.width / 2,
+      y: frame.height / 2,
+      width: 100,
+      height: 50,
+    };
+    expect(boxMapper(frame, {width: 300, height: 600}, fit)(box)).toEqual(
+      expected,
+    );
+  },
+);
+
+test('tags stay in view and cover neither each other nor the middle of any price', () => {
+  const box = fc.record({
+    x: fc.nat(350),
+    y: fc.nat(570),
+    width: fc.integer({min: 20, max: 200}),
+    height: fc.integer({min: 10, max: 80}),
+  });
+  fc.assert(
+    fc.property(fc.array(box, {maxLength: 30}), boxes => {
+      const rects = [...place(boxes).values()].map(tag => tag.rect);
+      const cores = boxes.map(({x, y, width, height}) => ({
+        x: x + width * 0.15,
+        y: y + height * 0.15,
+        width: width * 0.7,
+        height: height * 0.7,
+      }));
+      rects.forEach((rect, index) => {
+        expect(sharedArea(rect, bounds)).toBeCloseTo(rect.width * rect.height);
+        const others = [...rects.slice(0, index), ...cores];
+        expect(others.filter(other => sharedArea(rect, other) > 0)).toEqual([]);
+      });
+    }),
+    {seed: 3, numRuns: 200},
+  );
+});
+
+test('every price of a tight column gets a tag', () => {
+  const column = Array.from({length: 20}, (_, row) => ({
+    x: 300,
+    y: 40 + row * 20,
+    width: 40,
+    height: 16,
+  }));
+  expect(place(column).size).toBe(20);
+});
+
+test('a tag keeps its side while the price moves', () => {
+  const atEdge = place([{x: 320, y: 300, width: 60, height: 30}]);
+  expect(atEdge.get(0).side).toBe('left');
+  const moved = [{x: 160, y: 300, width: 60, height: 30}];
+  expect(place(moved).get(0).side).toBe('right');
+  expect(place(moved, atEdge).get(0).side).toBe('left');
+});
