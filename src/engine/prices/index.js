@@ -1,6 +1,7 @@
+import {labelItems} from './labels/labelItems.js';
 import {prepareLine} from './notation/lineText.js';
 import {toItem} from './page/items.js';
-import {labelItems} from './page/labels.js';
+
 import {layOut} from './page/layout.js';
 import {findPageCurrency} from './page/pageCurrency.js';
 import {readPage} from './page/pagePrices.js';

@@ -7,9 +7,9 @@
 //   multipliers  {words: factor}
 //   decimal    the usual decimal mark, where CLDR's home locale misleads
 //   spacedGroups  thousands may be set off by a space, where CLDR's home locale does not
-//   colon      cents may follow a colon, as in 49:90
+//   centsMarks  what else may come before cents, as in 49:90 and 349-00
 // A sign that several currencies share goes to the first of them here.
-const CENTS = {'¢|c|ct|cts|cent|cents': 100};
+const CENTS = {'¢|c|cent|cents': 100};
 const MIL = {mil: 1e3};
 const LAKH = {'lakh|lakhs|lac|लाख': 1e5, 'crore|cr': 1e7};
 const RUPEES = 'Rs|Rs.|Re.|Rs:';
@@ -24,7 +24,7 @@ export const HABITS = {
     subunits: CENTS,
   },
   EUR: {
-    signs: 'eur.|euros|eura|eurot|euroa|eurų|evro|ευρώ|евро',
+    signs: '€.|eur.|euros|eura|eurot|euroa|eurų|evro|ευρώ|евро',
     abroad: 'Euro|euro|EURO|Euros|euros|Eur|欧元|ユーロ',
     hints: 'E|Є|ε',
     subunits: {'¢|ct|cts|cent|cents|cént|centimes|snt': 100},
@@ -86,15 +86,15 @@ export const HABITS = {
   HNL: {signs: 'Lps|Lps.', hints: 'L.'},
   PAB: {signs: '$|B/'},
   VES: {signs: 'Bs|Bs.'},
-  SEK: {signs: CROWNS, abroad: 'kr', subunits: {öre: 100}, colon: true},
-  NOK: {signs: CROWNS, subunits: {øre: 100}, colon: true},
+  SEK: {signs: CROWNS, abroad: 'kr', subunits: {öre: 100}, centsMarks: ':'},
+  NOK: {signs: CROWNS, subunits: {øre: 100}, centsMarks: ':'},
   DKK: {signs: `${CROWNS}|dkr.`, subunits: {øre: 100}},
   ISK: {signs: CROWNS},
   PLN: {
     signs: 'zl|zł.|złotych|złote',
     abroad: 'zł|Zł|ZŁ',
     hints: 'zt|z|zi|zk',
-    subunits: {'groszy|grosze': 100},
+    subunits: {'gr|groszy|grosze': 100},
   },
   CZK: {signs: 'korun|koruny', abroad: 'Kč|KČ', hints: 'K|Ke'},
   HUF: {signs: 'Ft.|forint', abroad: 'Ft', multipliers: {'ezer|e Ft|eFt': 1e3}},
@@ -112,6 +112,7 @@ export const HABITS = {
     multipliers: {bin: 1e3},
   },
   RUB: {
+    centsMarks: '-=',
     signs: 'р|р.|руб|руб.|рубль|рубля|рублей|rub.|py6|py6.',
     abroad: 'руб|руб.|рублей',
     hints: 'P|p.|py5|pyb',
@@ -119,6 +120,7 @@ export const HABITS = {
     multipliers: {'тыс|тыс.|т.': 1e3, млн: 1e6},
   },
   UAH: {
+    centsMarks: '-=',
     signs: 'гривень|гривні|гр.',
     abroad: 'грн|грн.',
     hints: 'rpH|rpH.',
@@ -128,7 +130,7 @@ export const HABITS = {
   KZT: {signs: 'тг|тг.|тнг|тенге|теңге', hints: 'T|т|〒'},
   UZS: {signs: "so'm|so‘m|so’m|sum|сум", multipliers: {'ming|тыс': 1e3}},
   KGS: {hints: 'с|c|com'},
-  GEL: {signs: 'ლარი|лари|ლ.', hints: 'e|m|L'},
+  GEL: {signs: 'ლარი|лари|ლ.', hints: 'e|m'},
   AMD: {signs: 'դր|դրամ|драм|др|др.'},
   AZN: {signs: 'man|man.|ман', hints: 'M', subunits: {'qəp|qəpik': 100}},
   ILS: {signs: 'ש"ח|ש״ח|שח|שקל|שקלים|N.I.S', abroad: 'NIS', hints: '回|D'},

@@ -28,17 +28,25 @@ export const COUNTERS = `
 /** Before a number: it names or counts something. */
 export const IDENTIFIERS = `
   # № n° nº no nr num number numero nummer tel telp telf tlf tfno phone telephone telefon telefono telefone fon fax mob mobile cell call hotline whatsapp wa dt sdt đt hp
-  table tbl tisch tavolo mesa tafel bord stol stolik stul asztal masa meja ban seat room zimmer chambre floor level gate unit suite ste lot box
+  table tbl tisch tavolo mesa tafel bord stol stolik stul asztal masa meja ban seat room zimmer chambre floor level gate unit suite ste lot
   order ord check chk ticket receipt bill invoice inv bon beleg rechnung facture factura commande pedido ordine scontrino
-  ref id code cod codigo art sku plu upc ean item model trans trx txn auth terminal term pos reg register till lane store shop kasse caisse caja cassa cashier server
+  ref id code cod codigo art sku plu upc ean model trans trx txn auth terminal term pos reg register till lane store shop kasse caisse caja cassa cashier server
   guest guests covers couverts coperti pax qty quantity menge anzahl cant qte count items sold points punkte
   since seit depuis desde dal sinds sedan siden od est estd established anno vintage jahrgang annata cosecha year ©
   page seite pagina size gr. taille talla taglia top zip cp cep plz route aisle step version pin wifi password
+  serves rated rating hour hours พ.ศ ค.ศ 码 碼
   visa mastercard amex date datum fecha data time exp open kl
   jan feb mar apr jun jul aug sep sept oct nov dec january february march april june july august september october november december
   street str strasse avenue ave road rd allee weg platz gasse calle jalan jl jln soi
   тел стол заказ чек касса код арт โทร โต๊ะ ซอย เลขที่ هاتف طاولة رقم
   电话 電話 号 號 番号 卓 桌 台号 单号 编号 第 数 數 数量 數量 人数 点数 創業 创于 テーブル レジ 전화 번호 테이블 수량`;
+
+/** The same, even when it has cents or thousands marks. */
+export const STRICT_IDENTIFIERS = '# № tel fax hotline kl version qty nr';
+
+/** At the start of a line: it is an address. */
+export const STREETS =
+  'via viale piazza rue calle avenida av. avda rua jalan jl. ul. ulica ул.';
 
 /** Before a number: it is money. */
 export const PRICE_WORDS = `
@@ -98,15 +106,16 @@ export const QUALIFIERS = {
   },
 };
 
-/** Above a column: its numbers are not money. */
+/** Above a column: its numbers are quantities. */
 export const QUANTITY_HEADINGS = `
-  qty qnty quantity qte quantite qta q.ta qtd qtde qt cant cantidad menge anz anzahl antal aantal ilosc mnozstvi miktar adet sl s.l so_luong jml
-  кол-во จำนวน الكمية 数量 數量 수량 点数
-  % rate_% vat% tax% mwst% tva% iva% taux
-  weight gewicht peso poids вес выход kg gr ml cl kcal cal calories
-  no nr # code plu sku stt`;
+  qty qnty quantity qte quantite qta qtd qtde cant cantidad menge anz anzahl antal aantal ilosc mnozstvi miktar sl
+  кол-во จำนวน الكمية 数量 數量 수량 点数`;
+
+/** Alone above a column: its numbers are rates, measures or codes. */
+export const MEASURE_HEADINGS = `
+  % rate_% vat% tax% mwst% tva% iva% taux weight gewicht peso poids вес выход kg gr ml cl kcal cal calories no nr # code plu sku stt`;
 
 /** Anywhere on a page: it is a receipt. */
 export const RECEIPT_WORDS = `
-  total subtotal totale totaal totalt summe summa gesamt zwischensumme razem suma celkem osszesen toplam jumlah tong receipt invoice cashier
+  total subtotal totale totaal totalt summe summa gesamt zwischensumme razem suma celkem osszesen toplam jumlah receipt invoice cashier
   итого итог รวม المجموع الإجمالي 合計 合计 小計 小计 总计 總計 总额 總額 现金 現金 領収 합계`;

@@ -5,6 +5,8 @@ import {findNumbers} from './numbers.js';
 import {readNumeral, scaled} from './numerals.js';
 import {signAfter, signBefore} from './signs.js';
 
+const CARATS =
+  /(?:gold|vang|emas|oro) (?:1[048]|2[24])k|(?:1[048]|2[24])k (?:gold|emas)/;
 const LEADS_ITS_NUMBER = /[$£¥₩₹₱฿]/;
 
 export const unitAfter = (line, index) =>
@@ -23,7 +25,7 @@ const takeMultiplier = (line, price, next, habits) => {
   const isLetter = word?.end - word?.start === 1;
   const isGold =
     word &&
-    /^ ?(?:gold|vang|emas|oro)/.test(line.folded.slice(word.end, word.end + 5));
+    CARATS.test(line.folded.slice(Math.max(0, price.start - 5), word.end + 5));
   if (
     !word ||
     isGold ||
@@ -100,8 +102,12 @@ const outranks = (sign, other) =>
 const takeSignAfter = (line, price, next, habits) => {
   const sign = signAfter(line, price.end, habits);
   const unit = sign && unitAfter(line, price.end);
+  // A hint or a subunit gives way to a unit ("5 m", "99 gr"), save straight after cents: 7.00m.
+  const followsCents =
+    sign?.start === price.end && isDigits(price, /^(?:[2-9]|\d{2,})[.,]\d\d$/);
+  const givesWay = sign?.divisor || (sign?.hint && !followsCents);
   const isUnit =
-    unit && (unit.end > sign.end || (unit.end === sign.end && sign.hint));
+    unit && (unit.end > sign.end || (unit.end === sign.end && givesWay));
   // "72p" is pence, while "72 p" and "2c4" are anything.
   const isStray =
     sign?.divisor &&
@@ -109,7 +115,7 @@ const takeSignAfter = (line, price, next, habits) => {
     (sign.start > price.end ||
       sign.end === next?.start ||
       price.sign ||
-      isDigits(price, /[.,]\d\d/));
+      isDigits(price, /[.,]\d\d|\d{3}/));
   if (
     !sign ||
     isUnit ||

@@ -102,7 +102,7 @@ export const habitsOf = lazily(currency => {
     digits: currencyInfo(currency).digits,
     decimal: habits.decimal ?? cldr.decimal ?? '.',
     spacedGroups: habits.spacedGroups ?? cldr.spacedGroups,
-    colon: habits.colon,
+    centsMarks: habits.centsMarks ?? '',
     magnitude,
     countsInThousands,
     cheapest: CHEAPEST * magnitude,

@@ -10,7 +10,7 @@ export const fold = text =>
   text.replace(FOLDABLE, letter => letter.normalize('NFD')[0].toLowerCase());
 
 /** The phrases of a list in data/words.js. */
-export const phrasesOf = list =>
+const phrasesOf = list =>
   fold(list)
     .trim()
     .split(/\s+/)
@@ -78,7 +78,7 @@ export const lazily = build => {
   };
 };
 
-export const wordsIn = lazily(list =>
+const wordsIn = lazily(list =>
   createLexicon(phrasesOf(list).map(phrase => [phrase, true])),
 );
 
@@ -122,5 +122,17 @@ export const wordBefore = (list, text, index, fillers) => {
   return found;
 };
 
-export const holdsWord = (list, text) =>
-  text.split('').some((_, index) => wordsIn(list).startingAt(text, index));
+export const isOneOf = (list, text) =>
+  wordsIn(list).startingAt(text, 0)?.end === text.length;
+
+const patternOf = lazily(
+  list =>
+    new RegExp(
+      phrasesOf(list)
+        .map(phrase => (/^[a-z]/.test(phrase) ? `\\b${phrase}\\b` : phrase))
+        .join('|'),
+    ),
+);
+
+/** For a list of plain words, with no punctuation in them. */
+export const holdsWord = (list, text) => patternOf(list).test(text);

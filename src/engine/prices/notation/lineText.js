@@ -16,7 +16,10 @@ const PLAIN_FORMS = [
   [/(?<=\d)[·٫‚](?=\d\d(?!\d))/g, '.'],
   [/(?<=\d)[、،](?=\d{3}(?!\d))/g, ','],
   // Letter O for zero, which no price holds.
-  [/(?<=\d[.,]?)[Oo]+(?![A-Za-z])/g, letters => '0'.repeat(letters.length)],
+  [
+    /(?<=\d[.,]?)(?:O+|oo+)(?![A-Za-z])/g,
+    letters => '0'.repeat(letters.length),
+  ],
 ];
 
 const INVISIBLE = /[\u200b-\u200f\u061c\u202a-\u202e\u2066-\u2069\ufeff]/;
@@ -42,6 +45,11 @@ export const prepareLine = line => {
     : read;
   return {text, folded: fold(text), chars};
 };
+
+const LOOK_BACK = 24;
+
+export const textBefore = ({text}, index) =>
+  text.slice(Math.max(0, index - LOOK_BACK), index);
 
 /** A stretch of a prepared line as it was read. */
 export const printedText = ({chars}, start, end) =>

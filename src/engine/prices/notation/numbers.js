@@ -1,11 +1,11 @@
 import {HAN_NUMERAL, readHanNumeral} from './hanNumerals.js';
 import {RAISED_DIGITS} from './lineText.js';
-import {signAfter, signBefore} from './signs.js';
+import {isFirm, signAfter, signBefore} from './signs.js';
 
 const NUMBER = new RegExp(`(${HAN_NUMERAL})|\\d+(?:[.,']\\d+)*`, 'g');
 const SPACED_GROUPS = /(?: \d{3}(?!\d)){1,4}(?:[.,]\d{1,3}(?!\d))?/y;
 const LOOSE_TAIL = /(?:[.,] | [.,])(\d{2,3})(?![.,]?\d)/y;
-const COLON_CENTS = /:(\d\d)(?![:\d])/y;
+const MARKED_CENTS = /([:=-])(\d\d)(?![:\d-]|[.,]\d)/y;
 const RAISED_CENTS = new RegExp(`[.,]? ?([${RAISED_DIGITS}]{1,3})`, 'y');
 const NO_CENTS =
   /(?:[.,:/] ?[-=]{1,2}|-{1,2}(?=$|[\s)]))(?! ?[\d$€£¥])|[.,:]-{1,2}/y;
@@ -16,8 +16,6 @@ export const matchAt = (pattern, text, index) => {
   pattern.lastIndex = index;
   return pattern.exec(text);
 };
-
-const isFirm = sign => Boolean(sign) && !sign.hint;
 
 const spacedGroupsOf = (line, number, habits) => {
   const groups =
@@ -67,9 +65,17 @@ const extend = (number, tail, numeral = tail) => {
   number.end += tail.length;
 };
 
+// 49:90 in Sweden and 349-00 in Russia. A range such as 30-50 rises, and cents are mostly round.
+const marksCents = ([, mark, cents], {numeral}, habits) =>
+  habits.centsMarks.includes(mark) &&
+  /^[\d ]+$/.test(numeral) &&
+  (mark !== '-' ||
+    Number(cents) < Number(numeral.replace(/ /g, '')) ||
+    cents === '99');
+
 const addCents = (line, number, habits) => {
   const raised = matchAt(RAISED_CENTS, line.text, number.end);
-  const colon = matchAt(COLON_CENTS, line.text, number.end);
+  const marked = matchAt(MARKED_CENTS, line.text, number.end);
   const noCents = matchAt(NO_CENTS, line.text, number.end);
   if (raised) {
     const digits = raised[1].replace(/./g, digit =>
@@ -80,8 +86,8 @@ const addCents = (line, number, habits) => {
     const isFuel = digits === '9' && /^\d[.,]\d\d$/.test(number.numeral);
     number.raised = isFuel || (!hasCents && digits.length > 1) ? digits : '';
     number.end += raised[0].length;
-  } else if (colon && habits.colon) {
-    extend(number, colon[0], `,${colon[1]}`);
+  } else if (marked && marksCents(marked, number, habits)) {
+    extend(number, marked[0], `,${marked[2]}`);
   } else if (noCents) {
     number.dashed = true;
     number.end += noCents[0].length;

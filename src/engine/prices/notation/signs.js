@@ -3,6 +3,9 @@ import {isSpacedLetter, skipAhead, skipBack} from './lexicon.js';
 
 const GAP = ' \t';
 
+/** Whether a sign is more than a hint. */
+export const isFirm = sign => Boolean(sign) && !sign.hint;
+
 const sizeOf = match => (match ? match.end - match.start : 0);
 
 // The source currency has the first claim on a sign, unless it is only a hint of it.

@@ -18,7 +18,8 @@ const isAligned = (a, b) => {
   );
 };
 
-/** Gives each candidate its `column`: the candidates in line with it, itself included, from the top. */
+/** Gives each candidate its `column`: the candidates in line with it, itself included,
+ * from the top, and its `row` among them. */
 export const findColumns = candidates => {
   const near = indexByRow(candidates);
   for (const candidate of [...candidates].sort(
@@ -34,6 +35,6 @@ export const findColumns = candidates => {
         isAligned(other.cell, candidate.cell),
     );
     candidate.column = above?.column ?? [];
-    candidate.column.push(candidate);
+    candidate.row = candidate.column.push(candidate) - 1;
   }
 };

@@ -1,12 +1,11 @@
-import {thicknessOf} from '../../ocr/quads.js';
-import {RECEIPT_WORDS} from '../data/words.js';
 import {findCandidates} from '../notation/candidates.js';
 import {habitsOf} from '../notation/currencyHabits.js';
-import {holdsWord} from '../notation/lexicon.js';
+
 import {findColumns} from './columns.js';
 import {digitsOf, spanOf} from './items.js';
 import {choosePrices} from './judge.js';
 import {partOfCell} from './layout.js';
+import {describePage} from './pageStyle.js';
 import {settleAmounts} from './readings.js';
 import {joinSplitPrices, loneSignOf} from './splitPrices.js';
 import {describeSurroundings} from './surroundings.js';
@@ -44,12 +43,10 @@ export const readPage = (lines, texts, frameOf, currency) => {
   settleAmounts(candidates, texts, habits);
   findColumns(candidates);
   describeSurroundings(candidates, texts);
-  const isReceipt =
-    candidates.length > 0 &&
-    texts.some(({folded}) => holdsWord(RECEIPT_WORDS, folded));
-  const sized = lines.map(({text, quad}) => ({text, size: thicknessOf(quad)}));
+  const cells = lines.map((line, index) => frameOf(line).cells[index]);
+  const page = describePage(candidates, texts, cells, habits);
   return {
-    prices: choosePrices(candidates, sized, habits, isReceipt),
+    prices: choosePrices(candidates, page),
     headings: joined
       .map(text => text && loneSignOf(text, habits))
       .filter(

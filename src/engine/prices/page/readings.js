@@ -73,6 +73,22 @@ const supplyThousands = (candidates, habits) => {
   }
 };
 
+// Where there are no decimals, a fourth digit after the mark is a misread sign: 8,0009 for 8,000원.
+const dropMisreadSign = price => {
+  if (
+    price.form === 'precise' &&
+    /^[1-9]\d{0,2}[.,]\d\d0\d$/.test(price.numeral)
+  ) {
+    const amount = Number(price.numeral.slice(0, -1).replace(/\D/, ''));
+    Object.assign(price, {
+      amount,
+      form: 'money',
+      decimals: 0,
+      guess: {reason: 'digit', alternative: null},
+    });
+  }
+};
+
 export const settleAmounts = (candidates, texts, habits) => {
   const pageMark = decimalMarkOf(candidates);
   let sellsFuel;
@@ -81,6 +97,9 @@ export const settleAmounts = (candidates, texts, habits) => {
   candidates
     .filter(({eitherWay}) => eitherWay)
     .forEach(price => settleThreeDigits(price, pageMark, findFuel));
+  if (habits.digits === 0) {
+    candidates.forEach(dropMisreadSign);
+  }
   if (habits.countsInThousands) {
     supplyThousands(candidates, habits);
   }

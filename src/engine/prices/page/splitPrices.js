@@ -45,7 +45,8 @@ const areCentsOf = (whole, piece, texts, habits) => {
   return (
     fitsBeside(whole, piece) &&
     scale > 0.2 &&
-    scale < (hasMark ? 1.2 : 0.8) &&
+    // Boxes that touch are two only because the digits differ in size, whatever the boxes say.
+    scale < (hasMark || gap < 0 ? 1.4 : 0.8) &&
     gap < 0.6 &&
     gap > -0.5 &&
     piece.right > whole.right

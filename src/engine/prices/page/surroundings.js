@@ -1,63 +1,90 @@
 // What the lines around a number say of it.
-import {IDENTIFIERS, PRICE_WORDS, QUANTITY_HEADINGS} from '../data/words.js';
-import {lazily, wordBefore, wordsIn} from '../notation/lexicon.js';
-import {indexByRow, overlapsAcross, rowOffset} from './layout.js';
+import {
+  IDENTIFIERS,
+  MEASURE_HEADINGS,
+  PRICE_WORDS,
+  QUANTITY_HEADINGS,
+} from '../data/words.js';
+import {isOneOf, lazily, wordBefore} from '../notation/lexicon.js';
+import {textBefore} from '../notation/lineText.js';
+import {spanOf} from './items.js';
+import {indexByRow, overlapsAcross, partOfCell, rowOffset} from './layout.js';
 
-// A line that has not been read yet is taken for words, as lines with digits are read first.
-export const holdsWords = ({text}) =>
-  text === '' || /[\p{L}\ufffd]/u.test(text);
+const WORDS = /[\p{L}\ufffd]/u;
+
+// A line that gave no text is taken for words in a script that could not be read.
+const holdsWords = ({text}) => text === '' || WORDS.test(text);
 
 const endsIn = (list, {folded}) =>
   wordBefore(list, folded, folded.length, ' .:#');
 
-/** Adds to each candidate `labelled`, `named`, `priced`, `counted` and `nextInRow`. */
-export const describeSurroundings = (candidates, texts) => {
-  const near = indexByRow(candidates);
-  const isHeading = lazily(index => {
-    const heading = texts[index].folded.replace(/^[( ]+|[.:) ]+$/g, '');
-    return (
-      wordsIn(QUANTITY_HEADINGS).startingAt(heading, 0)?.end === heading.length
-    );
-  });
-  const isCounted = lazily(([{cell, frame}]) =>
-    frame
-      .around(cell, 4 * cell.size)
-      .some(
-        other =>
-          other.middle < cell.middle - cell.size / 2 &&
-          overlapsAcross(other, cell) &&
-          isHeading(other.index),
+// Several headings are often read as one line, so each word is tried where it stands.
+const headsNonPrices = (heading, text, cell) =>
+  isOneOf(MEASURE_HEADINGS, text.folded.replace(/^[( ]+|[.:) ]+$/g, '')) ||
+  [...text.folded.matchAll(/[^ .:()]+/g)].some(
+    ({0: word, index}) =>
+      isOneOf(QUANTITY_HEADINGS, word) &&
+      overlapsAcross(
+        partOfCell(heading, spanOf(text, index, index + word.length)),
+        cell,
       ),
   );
-  for (const price of candidates) {
+
+const isUnderHeading = ({cell, frame}, texts) =>
+  frame
+    .around(cell, 4 * cell.size)
+    .some(
+      other =>
+        other.middle < cell.middle - cell.size / 2 &&
+        overlapsAcross(other, cell) &&
+        headsNonPrices(other, texts[other.index], cell),
+    );
+
+// The next number to the right, unless words come between, as they do before another column's price.
+const nextInRow = ({cell, frame}, near, texts) => {
+  const [next] = near(cell, cell.size)
+    .filter(
+      other =>
+        other.frame === frame &&
+        other.cell.left > cell.left &&
+        (other.closes || other.form !== 'plain') &&
+        rowOffset(cell, other.cell) < 0.5,
+    )
+    .sort((a, b) => a.cell.left - b.cell.left);
+  const isParted = other =>
+    other.left < next.cell.left - cell.size &&
+    texts[other.index].text.length > 2 &&
+    holdsWords(texts[other.index]);
+  const hasOwnName =
+    next &&
+    next.cell.index !== cell.index &&
+    /\p{L}{3}|\p{Lo}/u.test(textBefore(next.text, next.start));
+  return next && !hasOwnName && !frame.after(cell).some(isParted)
+    ? next
+    : undefined;
+};
+
+/**
+ * Adds to each candidate without a sign: `nextInRow`, and `counted` if its column is headed as
+ * something else. Plain numbers also learn whether words on their left make them `labelled`,
+ * `named` ("Table") or `priced` ("Total").
+ */
+export const describeSurroundings = (candidates, texts) => {
+  const near = indexByRow(candidates);
+  const isCounted = lazily(([top]) => isUnderHeading(top, texts));
+  for (const price of candidates.filter(({form}) => form !== 'signed')) {
     price.counted = isCounted(price.column);
-    if (price.form === 'signed') {
-      continue;
+    price.nextInRow = nextInRow(price, near, texts);
+    if (price.form === 'plain') {
+      const hasOwnWords = WORDS.test(price.text.text.slice(0, price.start));
+      const left =
+        !hasOwnWords &&
+        price.frame
+          .before(price.cell)
+          .find(({index}) => holdsWords(texts[index]));
+      price.labelled = hasOwnWords || Boolean(left);
+      price.named = Boolean(left && endsIn(IDENTIFIERS, texts[left.index]));
+      price.priced = Boolean(left && endsIn(PRICE_WORDS, texts[left.index]));
     }
-    const {cell, frame, text} = price;
-    const ownWords = /[\p{L}\ufffd]/u.test(text.text.slice(0, price.start));
-    const left = ownWords
-      ? null
-      : frame.before(cell).find(other => holdsWords(texts[other.index]));
-    price.labelled = ownWords || Boolean(left);
-    price.named = Boolean(left && endsIn(IDENTIFIERS, texts[left.index]));
-    price.priced = Boolean(left && endsIn(PRICE_WORDS, texts[left.index]));
-    const wordsAfter = frame
-      .after(cell)
-      .find(
-        other =>
-          texts[other.index].text.length > 2 && holdsWords(texts[other.index]),
-      );
-    price.leadsWords = Boolean(wordsAfter);
-    [price.nextInRow] = near(cell, cell.size)
-      .filter(
-        other =>
-          other.frame === frame &&
-          other.cell.left > cell.left &&
-          other.closes &&
-          rowOffset(cell, other.cell) < 0.5 &&
-          !(wordsAfter?.left < other.cell.left - cell.size),
-      )
-      .sort((a, b) => a.cell.left - b.cell.left);
   }
 };

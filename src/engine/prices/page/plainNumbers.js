@@ -1,0 +1,181 @@
+// A number with no sign and no cents has to earn its place as a price.
+import {lazily} from '../notation/lexicon.js';
+import {ratio} from './layout.js';
+import {isPlausible, isWritten, isYear, middleOf} from './pageStyle.js';
+
+const LEAST_CONFIDENCE = 0.7;
+// Letters of other scripts are often read as one digit, and a lone number has nothing else to go by.
+const LEAST_LONE_CONFIDENCE = 0.85;
+// How many times dearer or cheaper a price can be than its list's middle one, and than a neighbour.
+const LIST_SPREAD = 12;
+const NEIGHBOUR_SPREAD = 4;
+const FEW_LINES = 3;
+
+// Of the numbers in a row the price comes last, unless they are the prices of several sizes.
+const precedesPrice = ({nextInRow: next, amount, decimals, sign}) => {
+  if (!next || sign) {
+    return false;
+  }
+  const spread = ratio(next.amount, amount);
+  if (next.sign) {
+    return true;
+  }
+  return isWritten(next)
+    ? decimals > 0 || next.decimals === 0 || spread > 1.6
+    : spread > NEIGHBOUR_SPREAD;
+};
+
+const countsUp = prices => {
+  const steps = prices
+    .slice(1)
+    .filter((price, i) => price.printed - prices[i].printed === 1);
+  return prices.length >= 3 && steps.length >= 0.7 * (prices.length - 1);
+};
+
+const describeColumn = column => {
+  const written = column.filter(isWritten);
+  const plain = column.filter(price => price.form === 'plain' && !price.named);
+  const share = test => plain.filter(test).length / plain.length;
+  const isLabelled = share(price => price.labelled) >= 0.5;
+  return {
+    written: written.length,
+    writtenMiddle: middleOf(written),
+    plain: plain.length,
+    plainMiddle: middleOf(plain),
+    isLabelled,
+    isAlone: share(price => price.alone) >= 0.8,
+    closes: share(price => price.closes) >= 0.5,
+    // Dish numbers count up from the margin, quantities are mostly 1, and vintages are years.
+    holdsOtherNumbers:
+      (countsUp(plain) && (!isLabelled || plain.length >= 5)) ||
+      share(price => price.printed === 1) >= 0.5 ||
+      share(price => isYear(price) && price.amount % 10 !== 0) >= 0.5 ||
+      share(precedesPrice) > 0.5,
+  };
+};
+
+const standsOut = (price, page) =>
+  price.alone &&
+  price.confidence >= LEAST_LONE_CONFIDENCE &&
+  price.cell.size >= 0.6 * page.tallest &&
+  price.cell.size >= (page.tallAlone >= 3 ? 1 : 1.4) * page.textSize;
+
+// Postal codes and article numbers end anyhow. Prices of five digits end in 0 or 9.
+const isRound = ({amount, grouped}, habits) =>
+  habits.countsInThousands
+    ? amount % 50 === 0
+    : grouped || amount < 10000 || [0, 9].includes(amount % 10);
+
+const joinsWrittenColumn = (price, column, {habits}) =>
+  price.closes &&
+  price.labelled &&
+  !precedesPrice(price) &&
+  (price.amount === 0 ||
+    (isPlausible(price, habits) &&
+      (price.priced ||
+        ratio(price.amount, column.writtenMiddle) < NEIGHBOUR_SPREAD)));
+
+const joinsPlainColumn = (price, column, page) => {
+  const isNear = other =>
+    other?.closes && ratio(price.amount, other.amount) < NEIGHBOUR_SPREAD;
+  const fits =
+    price.priced ||
+    ratio(price.amount, column.plainMiddle) < LIST_SPREAD ||
+    (price.labelled &&
+      [-1, 1].some(step => isNear(price.column[price.row + step])));
+  const needed =
+    column.isLabelled && (page.lineCount <= 20 || page.isReceipt) ? 2 : 3;
+  return (
+    isPlausible(price, page.habits) &&
+    !column.holdsOtherNumbers &&
+    fits &&
+    // Where two columns of dishes were read as one line, the first column's prices do not end it.
+    (price.closes || (!column.closes && price.labelled && column.plain >= 4)) &&
+    (page.isWrittenOut && !price.sign
+      ? column.isLabelled && column.plain >= 4 && !page.isReceipt
+      : (column.isLabelled || column.isAlone) && column.plain >= needed)
+  );
+};
+
+const standsByItself = (price, column, page) => {
+  const isUnlikely =
+    !price.closes ||
+    price.lettered ||
+    !isRound(price, page.habits) ||
+    // Along a shelf, the next number is the next tag's.
+    (precedesPrice(price) && page.tallAlone < 3) ||
+    (column.plain >= 3 && column.holdsOtherNumbers) ||
+    (isYear(price) &&
+      (page.habits.magnitude < 30 || price.amount % 10 !== 0) &&
+      !standsOut(price, page));
+  if (isUnlikely) {
+    return false;
+  }
+  const isInList =
+    price.labelled &&
+    !(price.alone && price.printed < 10) &&
+    !page.isWrittenOut &&
+    page.listed >= 3 &&
+    ratio(price.amount, page.listedMiddle) < LIST_SPREAD / 2 &&
+    // "Till: 12" is a field of a receipt.
+    !(page.isReceipt && /: ?$/.test(price.text.text.slice(0, price.start)));
+  // "4-7" or "4.5/5" with nothing else to go by is hours or a score.
+  const isSmallPair =
+    (price.range || price.paired || price.nextInRow?.paired) &&
+    price.printed < 10;
+  const isAllThereIs =
+    page.lineCount <= FEW_LINES && page.written === 0 && !isSmallPair;
+  // Where tags print cents, two large digits alone are the cents of a price whose start was missed.
+  const mayBeCents =
+    page.withCents > 0 && price.decimals === 0 && price.printed < 100;
+  const isOnTag =
+    standsOut(price, page) &&
+    !page.isReceipt &&
+    page.withCents < 3 &&
+    !mayBeCents &&
+    (price.printed >= 10 || page.listed < 3);
+  return isInList || isAllThereIs || isOnTag;
+};
+
+/** A point is small, and lights and seven-segment displays lose it: 2667 beside 24.38. */
+export const lostItsPoint = (price, page) =>
+  price.form === 'plain' &&
+  price.decimals === 0 &&
+  price.amount >= 100 &&
+  page.habits.digits === 2 &&
+  page.written < 4 &&
+  ratio(price.amount / 100, page.centsMiddle) < NEIGHBOUR_SPREAD &&
+  standsOut(price, page);
+
+/** Gives the test for the plain numbers of a page. */
+export const plainPriceTest = page => {
+  const columnOf = lazily(describeColumn);
+  return price => {
+    const leastConfidence =
+      price.printed < 10 ? LEAST_LONE_CONFIDENCE : LEAST_CONFIDENCE;
+    const isCounted =
+      price.counted && (page.isReceipt || price.column.length > 1);
+    if (
+      price.named ||
+      isCounted ||
+      price.confidence < leastConfidence ||
+      page.tillPrintsCents
+    ) {
+      return false;
+    }
+    const column = columnOf(price.column);
+    const isMarked =
+      price.vouched ||
+      (price.closes && (price.priced || price.sign) && !precedesPrice(price));
+    const isInColumn =
+      column.written >= 2 && column.written >= column.plain
+        ? joinsWrittenColumn(price, column, page)
+        : joinsPlainColumn(price, column, page);
+    return Boolean(
+      isInColumn ||
+      (price.sign && price.alone && page.lineCount === 1) ||
+      (isPlausible(price, page.habits) &&
+        (isMarked || standsByItself(price, column, page))),
+    );
+  };
+};
