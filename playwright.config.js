@@ -12,8 +12,9 @@ module.exports = defineConfig({
   workers: 1,
   reporter: 'list',
   use: {baseURL: `http://localhost:${port}/`},
+  // The server has its own port and folder, so the demo may run beside it.
   webServer: {
-    command: `npm run -s build:web -- ${build} && npx vite preview ${build} --port ${port} --strictPort`,
+    command: `npm run -s build:web -- ${build} && npx vite preview ${build} --port ${port} --strictPort --bypass-lock`,
     port,
     timeout: 600000,
     reuseExistingServer: Boolean(process.env.E2E_PORT),

@@ -29,6 +29,8 @@ const headers = {
   'Cross-Origin-Embedder-Policy': 'require-corp',
 };
 
+const checks = {bundlerTimings: false};
+
 export default defineConfig({
   root: fromRoot('web'),
   base: './',
@@ -46,13 +48,13 @@ export default defineConfig({
     include: ['onnxruntime-web/wasm', 'comlink'],
     rolldownOptions: {plugins: [worklets]},
   },
-  worker: {format: 'es'},
+  worker: {format: 'es', rolldownOptions: {checks}},
   server: {headers},
   build: {
     outDir: fromRoot('dist'),
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,
     reportCompressedSize: false,
-    rolldownOptions: {checks: {bundlerTimings: false}},
+    rolldownOptions: {checks},
   },
 });

@@ -89,4 +89,12 @@ export const openTab = (page, name) => page.getByRole('tab', {name}).click();
 
 export const button = (page, name) => page.getByRole('button', {name});
 
+export const shutter = page => button(page, 'Freeze and list the prices');
+
+export const importPhoto = async (page, file) => {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Scan a photo').click();
+  await (await chooser).setFiles(file);
+};
+
 export {expect};

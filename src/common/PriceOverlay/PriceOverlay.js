@@ -4,7 +4,7 @@ import {size} from 'theme';
 import {Touchable} from '../Touchable/Touchable';
 import {styles} from './styles';
 
-const at = ({x, y, width, height}) => ({left: x, top: y, width, height});
+export const at = ({x, y, width, height}) => ({left: x, top: y, width, height});
 
 // The tag's form already holds the user's text size.
 const TagText = ({tag, style}) => (

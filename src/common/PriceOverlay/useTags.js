@@ -8,26 +8,32 @@ import {tagForm} from './tagForm';
 // Larger chips would cover the page. The list beside them scales without a limit.
 const MAX_SCALE = 1.4;
 
-const priceTag = (item, box, words, scale) => {
+// On a page with more prices than this, a chip that repeated its price would cover the names.
+const FEW_PRICES = 3;
+
+const priceTag = (item, box, words, scale, few) => {
   const ending = [words.qualifier && ` ${words.qualifier}`, item.guess && ' ?']
     .filter(Boolean)
     .join('');
   const shortest = (words.converted ?? words.original) + ending;
-  const wide = box.width > 90 && box.height > 30;
+  // A guess or a correction differs from the print, so its chip says what was converted.
+  const fullest =
+    few || item.guess || item.edited ? words.both + ending : shortest;
+  const large = few && box.width > 90 && box.height > 30;
   return {
     id: `price-${item.id}`,
     item,
     words,
     box,
-    sides: wide
+    sides: large
       ? ['below', 'above', 'right', 'left']
       : ['right', 'left', 'below', 'above'],
-    // A chip no taller than its line leaves room for the chips of the next lines.
+    // A chip little taller than its line leaves room for the chips of the next lines.
     forms: [
-      wide && tagForm(words.both + ending, 19 * scale, [10, 6]),
-      box.height >= 15 && tagForm(words.both + ending, 13 * scale, [5, 3]),
-      box.height >= 12 && tagForm(shortest, 13 * scale, [4, 1]),
-      tagForm(shortest, 10 * scale, [3, 0]),
+      large && tagForm(fullest, 19 * scale, [8, 6]),
+      (few || box.height >= 18) && tagForm(fullest, 15 * scale, [4, 2]),
+      box.height >= 13 && tagForm(shortest, 13 * scale, [3, 0]),
+      tagForm(shortest, 10 * scale, [2, 0]),
     ].filter(Boolean),
   };
 };
@@ -55,7 +61,13 @@ export const useTags = ({frame, view, fit, bounds, items, lines, to}) => {
     const toView = boxMapper(frame, view, fit);
     const scale = Math.min(fontScale(), MAX_SCALE);
     const prices = items.map(item =>
-      priceTag(item, toView(item.box), wordsOf(item), scale),
+      priceTag(
+        item,
+        toView(item.box),
+        wordsOf(item),
+        scale,
+        items.length <= FEW_PRICES,
+      ),
     );
     const translations = lines
       .filter(line => line.translatedText)

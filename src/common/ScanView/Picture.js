@@ -1,29 +1,38 @@
 import {useMemo, useState} from 'react';
-import {Image, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Image, useWindowDimensions, View} from 'react-native';
+import {boxMapper, regionAround} from 'engine/overlay/boxes';
 import {useLayout} from 'hooks/useLayout';
 import strings from 'localization';
 import {overlay} from 'theme';
 import {IconButton} from '../Button/Button';
-import {PriceOverlay} from '../PriceOverlay/PriceOverlay';
+import {at, PriceOverlay} from '../PriceOverlay/PriceOverlay';
 import {useTags} from '../PriceOverlay/useTags';
 import {useStyles} from './styles';
 
 const text = strings.scanResult;
 
-const MIN_HEIGHT = 120;
+const MIN_HEIGHT = 160;
 // The share of the screen that leaves the first prices of the list in view.
 const RESTING_SHARE = 0.42;
 const ENLARGED_SCREENS = 4;
 
-/** The frozen picture under its chips. */
+/** The frozen picture under its chips, zoomed to its text. */
 export const Picture = ({scan, uri, items, lines, onEdit}) => {
   const styles = useStyles();
   const screenHeight = useWindowDimensions().height;
   const [view, onLayout] = useLayout();
   const [enlarged, setEnlarged] = useState(false);
+  const region = useMemo(
+    () =>
+      regionAround(
+        [...scan.items, ...scan.lines].map(entry => entry.box),
+        scan,
+      ),
+    [scan],
+  );
   const bounds = useMemo(() => view && {...view, x: 0, y: 0}, [view]);
   const {tags} = useTags({
-    frame: scan,
+    frame: region,
     view,
     fit: 'contain',
     bounds,
@@ -32,22 +41,21 @@ export const Picture = ({scan, uri, items, lines, onEdit}) => {
     to: scan.targetCurrency,
   });
   const resting = screenHeight * RESTING_SHARE;
-  const natural = view ? (view.width * scan.height) / scan.width : resting;
+  const natural = view ? (view.width * region.height) / region.width : resting;
   const limit = enlarged ? screenHeight * ENLARGED_SCREENS : resting;
   const height = Math.max(MIN_HEIGHT, Math.min(natural, limit));
+  const whole = {x: 0, y: 0, width: scan.width, height: scan.height};
   return (
     <View onLayout={onLayout} style={[styles.picture, {height}]}>
-      {uri && (
+      {uri && view && (
         <Image
-          alt={text.picture}
           aria-label={text.picture}
           source={{uri}}
-          resizeMode="contain"
-          style={StyleSheet.absoluteFill}
+          style={[styles.image, at(boxMapper(region, view, 'contain')(whole))]}
         />
       )}
       <PriceOverlay tags={tags} onPress={onEdit} />
-      {natural > resting && (
+      {natural > resting * 1.15 && (
         <IconButton
           icon={enlarged ? 'arrow-collapse' : 'arrow-expand'}
           label={enlarged ? text.shrink : text.enlarge}

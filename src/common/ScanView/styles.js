@@ -9,10 +9,11 @@ export const useStyles = themedStyles(colors => ({
     borderRadius: radius.card,
     backgroundColor: overlay.ground,
   },
+  image: {position: 'absolute'},
   enlarge: {
     position: 'absolute',
-    right: space.sm,
-    bottom: space.sm,
+    left: space.sm,
+    top: space.sm,
     backgroundColor: overlay.glass,
   },
   section: {paddingTop: space.lg, paddingBottom: space.sm},

@@ -14,7 +14,7 @@ const text = strings.pairPicker;
 export const Favorites = ({active, onPick}) => {
   const numbers = useNumbers();
   const rates = useSelector(selectRateTable);
-  const pairs = useSelector(selectPairs);
+  const pairs = useSelector(selectPairs).filter(pair => !pair.locked);
   return (
     pairs.length > 0 && (
       <>

@@ -12,12 +12,8 @@ import {useNow} from 'hooks/useNow';
 import strings from 'localization';
 import {ROUTE} from 'navigation/routes';
 import {packsRequested, selectPacks} from 'store/packs/slice';
-import {
-  selectBillingBusy,
-  selectBillingResult,
-  selectEntitlement,
-} from 'store/premium/selectors';
-import {restoreRequested} from 'store/premium/slice';
+import {selectBillingBusy, selectEntitlement} from 'store/premium/selectors';
+import {paywallClosed, restoreRequested} from 'store/premium/slice';
 import {selectFetchedAt, selectRefreshing} from 'store/rates/selectors';
 import {refreshRequested} from 'store/rates/slice';
 import {selectSettings} from 'store/settings/selectors';
@@ -27,6 +23,7 @@ import {
   sourceCurrencyChosen,
   translationLangChosen,
 } from 'store/settings/slice';
+import {BillingFailure} from '../Paywall/BillingFailure';
 import {styles} from './styles';
 
 const text = strings.settings;
@@ -63,12 +60,10 @@ const RefreshRow = () => {
 const RestoreRow = () => {
   const dispatch = useDispatch();
   const busy = useSelector(selectBillingBusy);
-  const result = useSelector(selectBillingResult);
   return (
     <Row
       icon="restore"
       title={strings.paywall.restore}
-      detail={strings.paywall.failure[result]}
       end={
         busy === 'restore' && (
           <ActivityIndicator aria-label={strings.common.loading} />
@@ -92,6 +87,11 @@ export const Settings = ({navigation}) => {
   useEffect(() => {
     dispatch(packsRequested());
   }, [dispatch]);
+  // A failed restore is shown only until the user leaves.
+  useEffect(
+    () => navigation.addListener('blur', () => dispatch(paywallClosed())),
+    [dispatch, navigation],
+  );
 
   return (
     <Screen tab title={strings.tabs.Settings}>
@@ -143,6 +143,7 @@ export const Settings = ({navigation}) => {
         />
         <RestoreRow />
       </Section>
+      <BillingFailure />
       <Section title={text.about}>
         <Row
           icon="shield-check-outline"

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {boxMapper, sharedArea} from '../boxes.js';
+import {boxMapper, regionAround, sharedArea} from '../boxes.js';
 import {placeTags} from '../placeTags.js';
 
 const bounds = {x: 0, y: 0, width: 390, height: 600};
@@ -88,4 +88,12 @@ test('a tag keeps its side while the price moves', () => {
   const moved = [{x: 160, y: 300, width: 60, height: 30}];
   expect(place(moved).get(0).side).toBe('right');
   expect(place(moved, atEdge).get(0).side).toBe('left');
+});
+
+test('the region around the text fills the view', () => {
+  const text = {x: 480, y: 280, width: 40, height: 40};
+  const region = regionAround([text], {width: 1000, height: 1000});
+  expect(boxMapper(region, {width: 400, height: 400}, 'contain')(text)).toEqual(
+    {x: 160, y: 160, width: 80, height: 80},
+  );
 });
