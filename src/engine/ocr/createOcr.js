@@ -58,9 +58,20 @@ export const createOcr = ({ort, loadModel, manifest, threads}) => {
 
     /** Loads what the first prices need. Rejects if the models are missing. */
     async warmUp() {
-      for (const name of ['detector', 'cutter', 'tiny']) {
+      for (const name of ['detector', 'cutter', 'tiny', 'pyramid']) {
         await open(name);
       }
+    },
+
+    /** The frame's brightness at ever smaller sizes; see src/engine/tracking/pyramid.js. */
+    async pyramid(frame) {
+      const levels = await run('pyramid', {pixels: pixelsOf(frame)});
+      return Object.keys(levels)
+        .sort()
+        .map(name => {
+          const {dims, data} = levels[name];
+          return {width: dims[3], height: dims[2], data};
+        });
     },
 
     /** Finds the lines, looking at the frame scaled to about `pixels` pixels. */
