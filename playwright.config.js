@@ -5,6 +5,7 @@ const build = `--outDir ../.cache/e2e-${port}`;
 
 module.exports = defineConfig({
   testDir: 'e2e',
+  globalSetup: './e2e/support/installBrowser.js',
   outputDir: `test-results/${port}`,
   timeout: 90000,
   expect: {timeout: 20000},

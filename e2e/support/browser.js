@@ -5,7 +5,7 @@ import {chromium} from '@playwright/test';
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** CHROMIUM_PATH, else one on PATH, else Playwright's own. */
-const executablePath =
+export const executablePath =
   process.env.CHROMIUM_PATH ??
   process.env.PATH.split(path.delimiter)
     .flatMap(folder => NAMES.map(name => path.join(folder, name)))

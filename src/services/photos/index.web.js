@@ -1,7 +1,7 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {PHOTO_LONG_SIDE} from 'engine/scan/limits';
-import {assertPhotoSize, photoError} from './errors';
-import {THUMBNAIL_LONG_SIDE, thumbnailPath} from './limits';
+import {failure} from '../failure';
+import {assertPhotoSize, THUMBNAIL_LONG_SIDE, thumbnailPath} from './limits';
 
 const pick = () =>
   new Promise(resolve => {
@@ -19,7 +19,7 @@ const loadHeader = src =>
   new Promise((resolve, reject) => {
     const image = Object.assign(new Image(), {
       onload: () => resolve(image),
-      onerror: () => reject(photoError('notImage')),
+      onerror: () => reject(failure('notImage')),
       src,
     });
   });
@@ -29,7 +29,7 @@ const decode = async uri => {
   assertPhotoSize(naturalWidth, naturalHeight);
   const blob = await (await fetch(uri)).blob();
   return createImageBitmap(blob).catch(() => {
-    throw photoError(blob.type === 'image/svg+xml' ? 'notImage' : 'cutOff');
+    throw failure(blob.type === 'image/svg+xml' ? 'notImage' : 'cutOff');
   });
 };
 

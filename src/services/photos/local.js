@@ -1,4 +1,4 @@
-import {photoError} from './errors';
+import {failure} from '../failure';
 import {thumbnailPath} from './limits';
 
 const SIDE = 8;
@@ -18,7 +18,7 @@ export const createLocalPhotos = () => {
     pick: async () => temporary(),
     open: async () => {
       if (photos.failWith) {
-        throw photoError(photos.failWith);
+        throw failure(photos.failWith);
       }
       const frame = {
         width: SIDE,

@@ -10,6 +10,7 @@ import * as v from 'valibot';
 import strings from 'localization';
 import {thumbnailPath} from 'services/photos/limits';
 import {toastShown} from '../app/slice';
+import {attempt} from '../effects';
 import {readRecord} from '../persistence/readRecord';
 import {SCAN} from '../persistence/schema';
 import {textsOf} from '../scan/selectors';
@@ -71,11 +72,7 @@ export function* storeScan(openScan, pictureUri) {
     yield put(scanSaveFailed());
     yield put(toastShown({type: 'error', text: text.saveFailed}));
     if (!earlier) {
-      yield call(() =>
-        Promise.allSettled([
-          photos.removeThumbnail(thumbnailPath(openScan.id)),
-        ]),
-      );
+      yield call(attempt, photos.removeThumbnail, thumbnailPath(openScan.id));
     }
   }
 }

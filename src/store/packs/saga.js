@@ -7,6 +7,7 @@ import {
 } from 'redux-saga/effects';
 import strings from 'localization';
 import {toastShown} from '../app/slice';
+import {attempt} from '../effects';
 import {
   packDownloadRequested,
   packRemoveRequested,
@@ -20,31 +21,21 @@ export default function* packsSaga() {
   const {translator} = yield getContext('services');
 
   yield takeLeading(packsRequested.match, function* () {
-    yield put(
-      yield call(() =>
-        translator.packs().then(packsListed, () => packsListFailed()),
-      ),
-    );
+    const {value, error} = yield call(attempt, translator.packs);
+    yield put(error ? packsListFailed() : packsListed(value));
   });
 
   yield takeEvery(packDownloadRequested.match, function* ({payload: lang}) {
-    const status = yield call(() =>
-      translator.download(lang).then(
-        () => 'ready',
-        () => 'error',
-      ),
-    );
-    yield put(packStatusChanged({lang, status}));
+    const {error} = yield call(attempt, translator.download, lang);
+    yield put(packStatusChanged({lang, status: error ? 'error' : 'ready'}));
   });
 
   yield takeEvery(packRemoveRequested.match, function* ({payload: lang}) {
-    try {
-      yield call(() => translator.remove(lang));
-      yield put(packStatusChanged({lang, status: 'absent'}));
-    } catch {
-      yield put(
-        toastShown({type: 'error', text: strings.translation.removeFailed}),
-      );
-    }
+    const {error} = yield call(attempt, translator.remove, lang);
+    yield put(
+      error
+        ? toastShown({type: 'error', text: strings.translation.removeFailed})
+        : packStatusChanged({lang, status: 'absent'}),
+    );
   });
 }

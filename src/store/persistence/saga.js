@@ -16,15 +16,15 @@ import {
   storageLoadRequested,
   toastShown,
 } from '../app/slice';
+import {attempt} from '../effects';
 import {RECORDS} from './schema';
 
 /** Returns once storage has loaded, however many tries the user needs. */
 export function* loadStorage() {
   const persistence = yield getContext('persistence');
   while (true) {
-    const {values, damaged, tooNew} = yield call(() =>
-      persistence.load().catch(() => ({})),
-    );
+    const {value: loaded = {}} = yield call(attempt, persistence.load);
+    const {values, damaged, tooNew} = loaded;
     if (values) {
       yield put(storageLoaded(values));
       persistence.markLoaded(damaged);
@@ -41,12 +41,7 @@ export function* loadStorage() {
 /** Stores every change so far in one write. Returns whether it landed; a failure is shown. */
 export function* saveNow() {
   const persistence = yield getContext('persistence');
-  const saved = yield call(() =>
-    persistence.save().then(
-      () => true,
-      () => false,
-    ),
-  );
+  const saved = !(yield call(attempt, persistence.save)).error;
   if (saved === (yield select(state => state.app.saveFailed))) {
     yield put(saveEnded(saved));
   }
