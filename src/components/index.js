@@ -1,3 +1,4 @@
+export {AlertEditor} from './AlertEditor/AlertEditor';
 export {Converter} from './Converter/Converter';
 export {Onboarding} from './Onboarding/Onboarding';
 export {PairPicker} from './PairPicker/PairPicker';
@@ -10,3 +11,5 @@ export {Scanner} from './Scanner/Scanner';
 export {ScanResult} from './ScanResult/ScanResult';
 export {Credits} from './Credits/Credits';
 export {Settings} from './Settings/Settings';
+export {AddPair} from './Watchlist/AddPair';
+export {Watchlist} from './Watchlist/Watchlist';

@@ -4,7 +4,7 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {Platform, StatusBar} from 'react-native';
+import {Linking, Platform, StatusBar} from 'react-native';
 import {useSelector} from 'react-redux';
 import {
   Credits,
@@ -14,7 +14,10 @@ import {
   Onboarding,
   PairPicker,
   Paywall,
+  AddPair,
+  AlertEditor,
 } from 'components';
+import {LINK_PREFIX, WATCHLIST_PATH} from 'services/widgets/places';
 import {useColors, useIsDark} from 'theme';
 import {displayName} from '../../app.json';
 import {ROUTE} from './routes';
@@ -25,9 +28,11 @@ const Stack = createNativeStackNavigator();
 // Widgets open pricescanner://watchlist. A static web host would not serve such paths.
 const linking = {
   enabled: Platform.OS !== 'web',
-  prefixes: ['pricescanner://'],
+  prefixes: [LINK_PREFIX],
+  // The default gives up after 150 ms, which a slow phone's launch can take.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
-    screens: {[ROUTE.tabs]: {screens: {[ROUTE.watchlist]: 'watchlist'}}},
+    screens: {[ROUTE.tabs]: {screens: {[ROUTE.watchlist]: WATCHLIST_PATH}}},
   },
 };
 
@@ -60,6 +65,12 @@ export const AppNavigator = () => {
             <Stack.Screen name={ROUTE.tabs} component={Tabs} />
             <Stack.Screen name={ROUTE.pairPicker} component={PairPicker} />
             <Stack.Screen name={ROUTE.paywall} component={Paywall} />
+            <Stack.Screen name={ROUTE.addPair} component={AddPair} />
+            <Stack.Screen
+              name={ROUTE.alertEditor}
+              component={AlertEditor}
+              getId={({params}) => params?.alertId ?? 'new'}
+            />
             <Stack.Screen name={ROUTE.scanResult} component={ScanResult} />
             <Stack.Screen name={ROUTE.savedScan} component={SavedScan} />
             <Stack.Screen

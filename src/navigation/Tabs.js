@@ -1,8 +1,10 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSelector} from 'react-redux';
 import {Icon} from 'common/Icon/Icon';
-import {History, Settings, Scanner, Converter} from 'components';
+import {History, Settings, Scanner, Converter, Watchlist} from 'components';
 import strings from 'localization';
+import {selectUnseenIds} from 'store/alerts/selectors';
 import {typography, useColors} from 'theme';
 import {ROUTE} from './routes';
 import {useRequestedScreens} from './useRequestedScreens';
@@ -26,6 +28,7 @@ const iconOf =
 export const Tabs = ({navigation}) => {
   useRequestedScreens(navigation);
   const colors = useColors();
+  const unseen = useSelector(selectUnseenIds).length;
   const {bottom} = useSafeAreaInsets();
   return (
     <Tab.Navigator
@@ -46,6 +49,14 @@ export const Tabs = ({navigation}) => {
       })}>
       <Tab.Screen name={ROUTE.scanner} component={Scanner} />
       <Tab.Screen name={ROUTE.converter} component={Converter} />
+      <Tab.Screen
+        name={ROUTE.watchlist}
+        component={Watchlist}
+        options={{
+          tabBarBadge: unseen || undefined,
+          tabBarAccessibilityLabel: strings.watchlist.tab(unseen),
+        }}
+      />
       <Tab.Screen name={ROUTE.history} component={History} />
       <Tab.Screen name={ROUTE.settings} component={Settings} />
     </Tab.Navigator>

@@ -9,6 +9,7 @@ export const ROUTE = {
   pairPicker: 'PairPicker',
   scanResult: 'ScanResult',
   savedScan: 'SavedScan',
+  addPair: 'AddPair',
   alertEditor: 'AlertEditor',
   paywall: 'Paywall',
   languagePacks: 'LanguagePacks',

@@ -54,6 +54,9 @@ export const looksInverted = (rate, target) => {
   return fromRate > 0.12 && fromInverse < Math.min(0.25, fromRate / 3);
 };
 
+export const opposite = direction =>
+  direction === 'above' ? 'below' : 'above';
+
 /** The same condition on the inverse pair, or a null target where six decimals cannot hold it. */
 export const invertCondition = ({direction, target}) => {
   const inverse = target > 0 && new Big(1).div(target);
@@ -61,7 +64,7 @@ export const invertCondition = ({direction, target}) => {
     inverse &&
     inverse.round(Math.min(TARGET_DECIMALS, decimalsFor(inverse))).toNumber();
   return {
-    direction: direction === 'above' ? 'below' : 'above',
+    direction: opposite(direction),
     target: rounded || null,
   };
 };
@@ -75,3 +78,17 @@ export const formatRateBeside = (rate, target, separators) => {
   }
   return formatNumber(number.round(decimals), separators, decimals);
 };
+
+/** The size of a move. A small one keeps its first digit, so that it never reads as zero. */
+export const formatPercent = (percent, separators) => {
+  const size = new Big(Math.abs(percent));
+  const rounded = size.lt(0.1) ? size.prec(1) : size.round(size.lt(10) ? 2 : 0);
+  return `${formatNumber(rounded, separators)}%`;
+};
+
+/** The points of a pair's series on which the condition held. */
+export const daysMeeting = (points, {direction, target}) =>
+  points.filter(({rate}) => {
+    const published = Number(rate.toPrecision(14));
+    return direction === 'above' ? published >= target : published <= target;
+  });

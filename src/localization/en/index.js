@@ -1,4 +1,4 @@
-import {alerts} from './alerts';
+import {alertEditor, alerts} from './alerts';
 import {common, currency, storage, tabs, typedNumber} from './common';
 import {converter, pairPicker} from './converter';
 import {history} from './history';
@@ -8,8 +8,12 @@ import {translation} from './translation';
 import {onboarding} from './onboarding';
 import {paywall} from './paywall';
 import {rates} from './rates';
+import {widgets} from './widgets';
+import {watchlist} from './watchlist';
 
 export default {
+  alertEditor,
+  watchlist,
   alerts,
   paywall,
   rates,
@@ -28,4 +32,5 @@ export default {
   storage,
   tabs,
   typedNumber,
+  widgets,
 };

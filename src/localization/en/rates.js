@@ -18,6 +18,13 @@ export const moment = (instant, now) => {
   return `${day} at ${format(date, 'HH:mm')}`;
 };
 
+const recentDay = (day, now) => {
+  const daysAgo = differenceInCalendarDays(now, parseISO(day));
+  return daysAgo >= 0 && daysAgo < 7
+    ? format(parseISO(day), 'EEE')
+    : shortDay(day);
+};
+
 const span = age => {
   const minutes = Math.floor(age / 60000);
   const hours = Math.floor(minutes / 60);
@@ -64,9 +71,16 @@ export const rates = {
   connectOnce: 'Connect once to download rates',
   downloading: 'Downloading rates…',
   missing: names => `No rate for ${names.join(' or ')}`,
-  since: (day, now) => {
-    const date = parseISO(day);
-    const daysAgo = differenceInCalendarDays(now, date);
-    return `since ${daysAgo >= 0 && daysAgo < 7 ? format(date, 'EEE') : shortDay(day)}`;
+  none: 'No rate yet',
+  change: (percent, day, now) => `${percent} since ${recentDay(day, now)}`,
+  unchanged: (day, now) => `Unchanged since ${recentDay(day, now)}`,
+  spokenChange: (up, change) => `${up ? 'Up' : 'Down'} ${change}`,
+  chart: {
+    span: days => `Past ${counted(days, 'day')}`,
+    point: (day, rate) => `${format(parseISO(day), 'EEE d MMM')}: ${rate}`,
+    day: shortDay,
+    range: (low, high) => `Low ${low} · High ${high}`,
+    target: target => `Target ${target}`,
+    empty: 'The chart appears once earlier rates have been downloaded.',
   },
 };

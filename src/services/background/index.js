@@ -19,7 +19,6 @@ const STATUSES = {
 /** Has the system run the registered task. `start` rejects while iOS does not allow it. */
 export const createBackground = () => {
   let task;
-  let configured = false;
   const finish = taskId => BackgroundFetch.finish(taskId);
   const run = taskId => task().finally(() => finish(taskId));
 
@@ -31,14 +30,12 @@ export const createBackground = () => {
       );
     },
     start: async () => {
-      // Android remembers its job, and scheduling it from within would stop the running one.
+      // Android remembers its job. Each widget update would otherwise restart the interval.
       if (Platform.OS === 'android' && AppState.currentState !== 'active') {
         return false;
       }
-      await (configured
-        ? BackgroundFetch.start()
-        : BackgroundFetch.configure(OPTIONS, run, finish));
-      configured = true;
+      // Not the library's `start`: on Android, `stop` has erased the options that it needs.
+      await BackgroundFetch.configure(OPTIONS, run, finish);
       return true;
     },
     stop: () => BackgroundFetch.stop(),

@@ -16,6 +16,7 @@ import {syncEntitlement} from '../premium/saga';
 import {selectRefreshing} from '../rates/selectors';
 import {refreshEnded, refreshRequested} from '../rates/slice';
 import {bgRefreshSet, onboardingFinished} from '../settings/slice';
+import {syncWidgets} from '../widgets/saga';
 import {deliverNow} from './noticesSaga';
 import {backgroundStatusRead} from './slice';
 
@@ -42,6 +43,7 @@ function* check() {
     yield race([call(refresh), delay(FETCH_DEADLINE)]);
     yield call(deliverNow);
     yield call(saveNow);
+    yield call(syncWidgets);
   }
 }
 

@@ -13,7 +13,7 @@ import {formatRateBeside} from 'engine/alerts/target';
 import {formatNumber} from 'engine/money/format';
 import strings from 'localization';
 import {cameToForeground} from '../app/saga';
-import {saveEnded} from '../app/slice';
+import {saveEnded, toastShown} from '../app/slice';
 import {attempt} from '../effects';
 import {saveNow} from '../persistence/saga';
 import {selectSnapshot} from '../rates/selectors';
@@ -101,7 +101,12 @@ export default function* noticesSaga() {
 
   const taps = channel();
   yield takeEvery(taps, function* (alertId) {
-    yield put(noticeTapped(alertId));
+    const alerts = yield select(selectAlerts);
+    yield put(
+      alerts.some(alert => alert.id === alertId)
+        ? noticeTapped(alertId)
+        : toastShown({type: 'error', text: strings.alerts.gone}),
+    );
   });
   // First, so that the notification that started the app is not shown again.
   yield call(attempt, notifier.watchTaps, taps.put);

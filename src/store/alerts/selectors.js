@@ -17,3 +17,24 @@ export const selectAlertsWithPairs = createSelector(
 export const selectUnseenIds = createSelector(selectAlerts, alerts =>
   alerts.filter(alert => alert.unseen).map(alert => alert.id),
 );
+
+const NO_ALERTS = [];
+
+const selectAlertsByPair = createSelector(selectAlerts, alerts => {
+  const byPair = new Map(alerts.map(alert => [alert.pairId, []]));
+  alerts.forEach(alert => byPair.get(alert.pairId).push(alert));
+  return byPair;
+});
+
+export const selectAlertsOfPair = (state, pairId) =>
+  selectAlertsByPair(state).get(pairId) ?? NO_ALERTS;
+
+/** Triggered ones first, the latest on top. The rest keep their places when paused or resumed. */
+export const selectListedAlerts = createSelector(
+  selectAlertsWithPairs,
+  alerts => {
+    const rank = ({state, lastTriggeredAt}) =>
+      state === 'triggered' ? Date.parse(lastTriggeredAt) || 1 : 0;
+    return [...alerts].sort((a, b) => rank(b) - rank(a) || a.locked - b.locked);
+  },
+);

@@ -73,7 +73,8 @@ function* unlock(kind, productId) {
   yield put(billingEnded('unlocked'));
   yield put(toastShown({type: 'success', text: strings.paywall.unlocked}));
   if (prompt?.blocked) {
-    yield put(prompt.blocked);
+    // A copy, since the state has frozen it and a saga marks each action that it puts.
+    yield put({...prompt.blocked});
   }
 }
 

@@ -1,0 +1,91 @@
+import {View} from 'react-native';
+import {Field} from 'common/Field/Field';
+import {Segments} from 'common/Segments/Segments';
+import {Text} from 'common/Text/Text';
+import {Touchable} from 'common/Touchable/Touchable';
+import {percentTo, quickTargets} from 'engine/alerts/target';
+import {useNumbers} from 'hooks/useNumbers';
+import {useRateTexts} from 'hooks/useRateTexts';
+import strings from 'localization';
+import {Advice} from './Advice';
+import {useStyles} from './styles';
+
+const text = strings.alertEditor;
+
+const DIRECTIONS = Object.entries(text.directions).map(([value, title]) => ({
+  value,
+  title,
+}));
+
+// Every target under 1 starts as "0", which is no mistake until the user saves.
+const UNFINISHED = ['empty', 'zero'];
+
+const QuickTargets = ({draft}) => {
+  const styles = useStyles();
+  return (
+    <View style={styles.quick}>
+      {quickTargets(draft.rate).map(({percent, direction, target}) => {
+        const chosen = target === draft.target && direction === draft.direction;
+        return (
+          <Touchable
+            key={percent}
+            label={text.quickLabel(percent)}
+            onPress={() => draft.update({direction, target})}
+            style={[styles.step, chosen && styles.chosenStep]}>
+            <Text variant="tag" tone={chosen ? 'onAccent' : 'accent'}>
+              {text.quick(percent)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+export const TargetForm = ({draft, required}) => {
+  const numbers = useNumbers();
+  const texts = useRateTexts();
+  const {pair, direction, target, rate, error} = draft;
+  const hints = [
+    target &&
+      draft.ambiguous &&
+      `${strings.typedNumber.understoodAs(numbers.typed(target))}.`,
+    target &&
+      rate &&
+      !draft.met &&
+      text.distance(
+        direction === 'above',
+        texts.percent(percentTo(rate, target)),
+      ),
+  ].filter(Boolean);
+  const shownError = required || !UNFINISHED.includes(error) ? error : null;
+  return (
+    <>
+      <Segments
+        label={text.direction}
+        options={DIRECTIONS}
+        value={direction}
+        onChange={value => draft.update({direction: value})}
+      />
+      <Field
+        large
+        label={text.target(pair)}
+        inputMode="decimal"
+        placeholder="0"
+        value={draft.typed}
+        onChangeText={typed => draft.update({typed})}
+        error={
+          shownError &&
+          (text.error[shownError] ?? strings.typedNumber[shownError])
+        }
+        hint={hints.length > 0 && hints.join(' ')}
+      />
+      {rate !== null && (
+        <>
+          <QuickTargets draft={draft} />
+          <Advice draft={draft} />
+        </>
+      )}
+    </>
+  );
+};
