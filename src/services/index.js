@@ -8,6 +8,7 @@ import {createDevice} from './device';
 import {createNotifier} from './notifier';
 import {createRates} from './rates';
 import {createStorage} from './storage';
+import {createWidgets} from './widgets';
 
 /** Everything outside the app, for this platform. `name` keeps the demo's data apart. */
 export const createServices = (name = 'price-scanner') => {
@@ -23,5 +24,6 @@ export const createServices = (name = 'price-scanner') => {
     notifier: createNotifier(),
     rates: createRates(),
     storage,
+    widgets: createWidgets(),
   };
 };

@@ -10,6 +10,7 @@ import {loadStorage, saveChanges} from './persistence/saga';
 import premiumSaga from './premium/saga';
 import ratesSaga from './rates/saga';
 import watchlistSaga from './watchlist/saga';
+import widgetsSaga from './widgets/saga';
 
 const sagas = [
   saveChanges,
@@ -22,6 +23,7 @@ const sagas = [
   alertsSaga,
   noticesSaga,
   backgroundSaga,
+  widgetsSaga,
   // Last, so that every other saga hears of the launch.
   foregroundSaga,
 ];

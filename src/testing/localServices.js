@@ -8,6 +8,7 @@ import {createLocalDevice} from 'services/device/local';
 import {createLocalNotifier} from 'services/notifier/local';
 import {createLocalRates} from 'services/rates/local';
 import {createLocalStorage} from 'services/storage/local';
+import {createLocalWidgets} from 'services/widgets/local';
 
 export const createLocalServices = ({
   storage = createLocalStorage(),
@@ -23,5 +24,6 @@ export const createLocalServices = ({
   notifier: createLocalNotifier(),
   rates: createLocalRates(),
   storage,
+  widgets: createLocalWidgets(),
   ...overrides,
 });

@@ -1,4 +1,5 @@
 import {declarationsOf} from '../libraryShape';
+import * as phoneFiles from '../phoneFiles';
 
 const {expectExports, expectShape} = declarationsOf(
   'react-native-vision-camera/src/index.ts',
@@ -24,4 +25,10 @@ test.each([
   [{isActive: 1}, 'isActive cannot be 1'],
 ])('refuses the props %j', (props, fault) => {
   expect(() => expectShape(props, 'CameraViewProps')).toThrow(fault);
+});
+
+test('the file system double has only what react-native-fs exports', () => {
+  declarationsOf('@dr.pogodin/react-native-fs/src/index.ts').expectExports(
+    phoneFiles,
+  );
 });
