@@ -170,6 +170,8 @@ export const HABITS = {
   UGX: {signs: 'Ush.|Ushs|Sh|Shs|Shs.'},
   NGN: {hints: 'N|#'},
   GHS: {signs: 'GH¢|GHC|¢', subunits: {'p|pesewas': 100}},
+  SCR: {signs: RUPEES},
+  CVE: {centsMarks: '$'},
   MUR: {signs: RUPEES, decimal: '.'},
   XOF: {...CFA, spacedGroups: true},
   XAF: {...CFA, spacedGroups: true},

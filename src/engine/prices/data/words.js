@@ -29,8 +29,8 @@ export const COUNTERS = `
 export const IDENTIFIERS = `
   # № n° nº no nr num number numero nummer tel telp telf tlf tfno phone telephone telefon telefono telefone fon fax mob mobile cell call hotline whatsapp wa dt sdt đt hp
   table tbl tisch tavolo mesa tafel bord stol stolik stul asztal masa meja ban seat room zimmer chambre floor level gate unit suite ste lot
-  order ord check chk ticket receipt bill invoice inv bon beleg rechnung facture factura commande pedido ordine scontrino
-  ref id code cod codigo art sku plu upc ean model trans trx txn auth terminal term pos reg register till lane store shop kasse caisse caja cassa cashier server
+  order ord check chk receipt bill invoice inv bon beleg rechnung facture factura commande pedido ordine scontrino
+  ref id code codigo art sku plu upc ean model trans trx txn auth terminal term pos register till lane store shop kasse caisse caja cassa cashier server
   guest guests covers couverts coperti pax qty quantity menge anzahl cant qte count items sold points punkte
   since seit depuis desde dal sinds sedan siden od est estd established anno vintage jahrgang annata cosecha year ©
   page seite pagina size gr. taille talla taglia top zip cp cep plz route aisle step version pin wifi password
@@ -42,7 +42,8 @@ export const IDENTIFIERS = `
   电话 電話 号 號 番号 卓 桌 台号 单号 编号 第 数 數 数量 數量 人数 点数 創業 创于 テーブル レジ 전화 번호 테이블 수량`;
 
 /** The same, even when it has cents or thousands marks. */
-export const STRICT_IDENTIFIERS = '# № tel fax hotline kl version qty nr';
+export const STRICT_IDENTIFIERS =
+  '# № tel telp phone telefon telefono fax hotline kl version qty nr';
 
 /** At the start of a line: it is an address. */
 export const STREETS =

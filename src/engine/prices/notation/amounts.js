@@ -23,12 +23,16 @@ const takeMultiplier = (line, price, next, habits) => {
     skipAhead(line.text, price.end),
   );
   const isLetter = word?.end - word?.start === 1;
+  const isInFull =
+    /\d{4}|[.,]\d{3}$/.test(price.numeral) &&
+    habits.signs.startingAt(line.folded, word?.start);
   const isGold =
     word &&
     CARATS.test(line.folded.slice(Math.max(0, price.start - 5), word.end + 5));
   if (
     !word ||
     isGold ||
+    isInFull ||
     (isLetter && !habits.countsInThousands && !price.sign)
   ) {
     return false;
@@ -102,9 +106,9 @@ const outranks = (sign, other) =>
 const takeSignAfter = (line, price, next, habits) => {
   const sign = signAfter(line, price.end, habits);
   const unit = sign && unitAfter(line, price.end);
-  // A hint or a subunit gives way to a unit ("5 m", "99 gr"), save straight after cents: 7.00m.
+  // A hint or a subunit gives way to a unit ("5 m", "99 gr"), save after cents that no bottle holds: 7.00 L.
   const followsCents =
-    sign?.start === price.end && isDigits(price, /^(?:[2-9]|\d{2,})[.,]\d\d$/);
+    isDigits(price, /^(?:[2-9]|\d.+)[.,]\d\d$/) && price.numeral[0] !== '0';
   const givesWay = sign?.divisor || (sign?.hint && !followsCents);
   const isUnit =
     unit && (unit.end > sign.end || (unit.end === sign.end && givesWay));

@@ -64,11 +64,20 @@ const shareAcrossRange = (line, low, high) => {
 };
 
 // Whether only prices, sizes and asides follow: a menu line ends in its price.
-const closesLine = (line, price, next) => {
+const closesLine = (line, price, next, {currency}) => {
   const rest = line.folded.slice(price.unitEnd, next?.start);
   const words = rest.replace(/\([^()]*\)?|[^\p{L}\p{M}\d]/gu, ' ').trim();
   if (!next) {
     return words.length <= 1 || price.kinds.length > 0 || isOneOf(SIZES, words);
+  }
+  // "120 (€3)" gives one price in two currencies.
+  if (
+    words === '' &&
+    /[(/|]/.test(rest) &&
+    isFirm(next.sign) &&
+    next.sign.currency !== currency
+  ) {
+    return true;
   }
   const spread = next.amount / price.amount;
   const isAlike =
@@ -140,7 +149,7 @@ export const findCandidates = (line, habits) => {
     );
     price.vouched = isVouchedFor(line, price);
     price.lettered = /^[A-Za-z]/.test(line.text[price.unitEnd] ?? '');
-    price.closes = closesLine(line, price, candidates[i + 1]);
+    price.closes = closesLine(line, price, candidates[i + 1], habits);
   }
   return candidates;
 };

@@ -68,7 +68,10 @@ const localSignsOf = (currency, cldr, habits) => {
       ? hint(sign)
       : [fold(sign), {currency, explicit: namesOneCurrency(sign)}];
   return createLexicon([
-    ...listed(cldr.rareSymbols).map(hint),
+    // Another language's short symbol may be a unit here: LT is the lira in French, a litre in Turkey.
+    ...listed(cldr.rareSymbols).map(sign =>
+      (/^[a-z]{1,2}\.?$/i.test(sign) ? hint : firm)(sign),
+    ),
     ...listed(cldr.names).map(name => [
       fold(name),
       {currency, explicit: false, spelled: true},

@@ -5,7 +5,7 @@ import {isFirm, signAfter, signBefore} from './signs.js';
 const NUMBER = new RegExp(`(${HAN_NUMERAL})|\\d+(?:[.,']\\d+)*`, 'g');
 const SPACED_GROUPS = /(?: \d{3}(?!\d)){1,4}(?:[.,]\d{1,3}(?!\d))?/y;
 const LOOSE_TAIL = /(?:[.,] | [.,])(\d{2,3})(?![.,]?\d)/y;
-const MARKED_CENTS = /([:=-])(\d\d)(?![:\d-]|[.,]\d)/y;
+const MARKED_CENTS = /([:=$-])(\d\d)(?![:\d-]|[.,]\d)/y;
 const RAISED_CENTS = new RegExp(`[.,]? ?([${RAISED_DIGITS}]{1,3})`, 'y');
 const NO_CENTS =
   /(?:[.,:/] ?[-=]{1,2}|-{1,2}(?=$|[\s)]))(?! ?[\d$€£¥])|[.,:]-{1,2}/y;
@@ -32,6 +32,7 @@ const spacedGroupsOf = (line, number, habits) => {
   const joins =
     groups.startsWith(' 0') ||
     isFirm(leads) ||
+    (leads && (isHabit || leads.start === 0)) ||
     isAlone ||
     (isFirm(follows) && (isHabit || groups.includes(','))) ||
     (isHabit &&

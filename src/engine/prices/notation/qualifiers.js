@@ -77,7 +77,12 @@ const hasMinus = (line, price, previous) => {
     /(?:^|[\s(:])[-▲△]$/.test(before) &&
     previous?.end !== skipBack(line.text, price.start, ' -');
   const trails = price.dashed && price.decimals === 2;
-  return leads || trails;
+  return (
+    leads ||
+    trails ||
+    (price.start < price.digitsStart &&
+      line.text[price.digitsStart - 1] === '-')
+  );
 };
 
 /** The kinds of qualifier that words and signs around a price give it. */

@@ -43,10 +43,10 @@ const isInCode = (line, price) => {
   const before = textBefore(line, price.start);
   const after = line.text.slice(price.unitEnd, price.unitEnd + 2);
   if (price.form === 'money') {
-    return (
-      /\d[A-WYZ]$|[A-Z]{2}-$/.test(before) &&
-      (price.grouped || price.factor > 0)
-    );
+    const isJoined =
+      /\d[A-WYZ]$|[A-Z]{2}-$/.test(before) ||
+      (/^-\d/.test(after) && !price.range);
+    return isJoined && (price.grouped || price.factor > 0);
   }
   // A reader drops the space after a word, but a short run of letters makes a code: A4, SR06.
   const followsLetters =
@@ -62,14 +62,15 @@ const isInCode = (line, price) => {
 
 const isNamed = (line, price, previous) => {
   const continuesName =
-    previous?.identifies &&
+    (previous?.identifies ||
+      (previous?.named && previous.end - previous.start > 1)) &&
     /^[ /-]$/.test(line.text.slice(previous.end, price.start));
   if (price.form === 'money') {
     return wordBefore(STRICT_IDENTIFIERS, line.folded, price.start, ' .:');
   }
   return (
     continuesName ||
-    wordBefore(IDENTIFIERS, line.folded, price.start, ' .:#') ||
+    wordBefore(STRICT_IDENTIFIERS, line.folded, price.start, ' .:#') ||
     STREET_ENDING.test(
       line.folded.slice(Math.max(0, price.start - 12), price.start),
     ) ||
@@ -113,10 +114,17 @@ export const isRuledOut = (line, price, previous, isNotPrice, habits) => {
     return true;
   }
   if (price.form === 'signed') {
-    // A zero in front is what is left of a longer number.
-    return price.padded && price.decimals === 0;
+    // A zero in front is what is left of a longer number, and "¥2992個" is a price run into a count.
+    const runsIntoCount =
+      price.end === price.digitsEnd &&
+      /[個点本枚]/.test(line.text[price.end] ?? '');
+    return (price.padded && price.decimals === 0) || runsIntoCount;
   }
   price.identifies = Boolean(isNamed(line, price, previous));
+  // Such words also end the names of dishes, so the page has the last word.
+  price.named =
+    price.form === 'plain' &&
+    Boolean(wordBefore(IDENTIFIERS, line.folded, price.start, ' .:#'));
   return Boolean(
     price.identifies ||
     price.padded ||

@@ -29,12 +29,19 @@ const gluedSymbol = ({text}, end, habits) => {
 
 /** The currency sign that ends just before `index`: {start, end, currency, explicit, ...}. */
 export const signBefore = (line, index, habits) => {
-  const end = skipBack(line.text, index, GAP);
+  // A till may print a discount as "RM-2.00".
+  const end = skipBack(
+    line.text,
+    line.text[index - 1] === '-' ? index - 1 : index,
+    GAP,
+  );
   const sign = choose(
     habits.signs.endingAt(line.folded, end),
     foreignSigns().endingAt(line.text, end),
   );
-  const onlyFollows = sign && (sign.divisor || sign.wordy || sign.spelled);
+  const isCode = sign?.hint && line.text[index - 1] === '-';
+  const onlyFollows =
+    sign && (sign.divisor || sign.wordy || sign.spelled || isCode);
   return onlyFollows ? null : (sign ?? gluedSymbol(line, end, habits));
 };
 

@@ -4,6 +4,8 @@ import {indexByRow, ratio} from './layout.js';
 const ROW_REACH = 9;
 const EDGE_TOLERANCE = 0.7;
 
+const isInsideLine = ({form, closes}) => form === 'plain' && !closes;
+
 const isAligned = (a, b) => {
   const rows = Math.abs(a.middle - b.middle);
   // Seen at an angle, a column leans.
@@ -32,6 +34,7 @@ export const findColumns = candidates => {
       other =>
         other.column &&
         other.frame === candidate.frame &&
+        isInsideLine(other) === isInsideLine(candidate) &&
         isAligned(other.cell, candidate.cell),
     );
     candidate.column = above?.column ?? [];

@@ -4,8 +4,6 @@ import {ratio} from './layout.js';
 import {isWritten, middleOf} from './pageStyle.js';
 import {lostItsPoint, plainPriceTest} from './plainNumbers.js';
 
-// A reading with a digit less sure than this is not shown.
-const LEAST_CONFIDENCE = 0.5;
 const LEAST_FOREIGN_SIGN_CONFIDENCE = 0.7;
 // Cents or thousands marks vouch for a number well above what a plain one may be.
 const MONEY_HEADROOM = 100;
@@ -58,7 +56,7 @@ export const choosePrices = (candidates, page) => {
       price.text.chars[price.sign.start].confidence >=
         LEAST_FOREIGN_SIGN_CONFIDENCE,
     money: price =>
-      price.amount <= dearest * MONEY_HEADROOM &&
+      (price.amount <= dearest * MONEY_HEADROOM || Boolean(price.sign)) &&
       (page.isReceipt
         ? !price.counted &&
           !quantities.has(price) &&
@@ -70,19 +68,17 @@ export const choosePrices = (candidates, page) => {
       /(?:\d ?[x×]|@) ?$/i.test(textBefore(price.text, price.start)),
     plain: plainPriceTest(page),
   };
-  return candidates
-    .filter(({confidence}) => confidence >= LEAST_CONFIDENCE)
-    .flatMap(price => {
-      if (lostItsPoint(price, page)) {
-        return {
-          ...price,
-          amount: price.amount / 100,
-          guess: {reason: 'cents', alternative: price.amount},
-        };
-      }
-      if (price.currency !== currency && hasMisreadSign(price, currency)) {
-        return {...price, currency, sign: null};
-      }
-      return tests[price.form](price) ? price : [];
-    });
+  return candidates.flatMap(price => {
+    if (lostItsPoint(price, page)) {
+      return {
+        ...price,
+        amount: price.amount / 100,
+        guess: {reason: 'cents', alternative: price.amount},
+      };
+    }
+    if (price.currency !== currency && hasMisreadSign(price, currency)) {
+      return {...price, currency, sign: null};
+    }
+    return tests[price.form](price) ? price : [];
+  });
 };

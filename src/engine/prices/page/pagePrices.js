@@ -10,6 +10,9 @@ import {settleAmounts} from './readings.js';
 import {joinSplitPrices, loneSignOf} from './splitPrices.js';
 import {describeSurroundings} from './surroundings.js';
 
+// A reading with a digit less sure than this is neither shown nor taken as a clue to others.
+const LEAST_CONFIDENCE = 0.6;
+
 const placed = (price, text, lineIndex, frame, source) => {
   const rest = text.text.slice(0, price.start) + text.text.slice(price.unitEnd);
   Object.assign(price, {
@@ -22,7 +25,9 @@ const placed = (price, text, lineIndex, frame, source) => {
     ),
     currency: price.sign?.currency ?? source,
     printed: price.amount,
-    alone: rest.length <= 8 && rest.replace(/[^\p{L}\d]/gu, '').length <= 1,
+    alone:
+      rest.length <= 8 &&
+      rest.replace(/^[\d.,]+\/|\/[\d.,]+$|[^\p{L}\d]/gu, '').length <= 1,
   });
   price.confidence = Math.min(
     1,
@@ -35,11 +40,13 @@ const placed = (price, text, lineIndex, frame, source) => {
 export const readPage = (lines, texts, frameOf, currency) => {
   const habits = habitsOf(currency);
   const joined = joinSplitPrices(lines, texts, frameOf, habits);
-  const candidates = joined.flatMap((text, index) =>
-    (text ? findCandidates(text, habits) : []).map(price =>
-      placed(price, text, index, frameOf(lines[index]), currency),
-    ),
-  );
+  const candidates = joined
+    .flatMap((text, index) =>
+      (text ? findCandidates(text, habits) : []).map(price =>
+        placed(price, text, index, frameOf(lines[index]), currency),
+      ),
+    )
+    .filter(({confidence}) => confidence >= LEAST_CONFIDENCE);
   settleAmounts(candidates, texts, habits);
   findColumns(candidates);
   describeSurroundings(candidates, texts);

@@ -16,7 +16,9 @@ export const isPlausible = ({amount}, {cheapest, dearest}) =>
 export const middleOf = prices => median(prices.map(({amount}) => amount));
 
 export const describePage = (candidates, texts, cells, habits) => {
-  const written = candidates.filter(isWritten);
+  const written = candidates.filter(
+    price => isWritten(price) && price.currency === habits.currency,
+  );
   const withCents = written.filter(({decimals}) => decimals >= 2);
   const plain = candidates.filter(
     price =>
@@ -24,6 +26,10 @@ export const describePage = (candidates, texts, cells, habits) => {
   );
   const listed = plain.filter(
     price => price.closes && price.labelled && !isYear(price),
+  );
+  const pictured = plain.filter(
+    price =>
+      (price.captioned || (price.closes && price.labelled)) && !isYear(price),
   );
   const alone = plain.filter(
     price => price.alone && price.printed >= 10 && price.confidence > 0.9,
@@ -45,6 +51,8 @@ export const describePage = (candidates, texts, cells, habits) => {
     written: written.length,
     listed: listed.length,
     listedMiddle: middleOf(listed),
+    pictured: pictured.length,
+    picturedMiddle: middleOf(pictured),
     withCents: withCents.length,
     centsMiddle: middleOf(withCents),
     // A till prints every amount alike, so where it prints cents no plain number is one.

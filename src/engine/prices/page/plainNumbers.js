@@ -12,24 +12,17 @@ const NEIGHBOUR_SPREAD = 4;
 const FEW_LINES = 3;
 
 // Of the numbers in a row the price comes last, unless they are the prices of several sizes.
-const precedesPrice = ({nextInRow: next, amount, decimals, sign}) => {
-  if (!next || sign) {
+const precedesPrice = ({nextInRow: next, amount, decimals, sign, start}) => {
+  if (!next || (sign && sign.start > start)) {
     return false;
   }
   const spread = ratio(next.amount, amount);
   if (next.sign) {
-    return true;
+    return !sign || next.sign.start > next.start;
   }
   return isWritten(next)
     ? decimals > 0 || next.decimals === 0 || spread > 1.6
     : spread > NEIGHBOUR_SPREAD;
-};
-
-const countsUp = prices => {
-  const steps = prices
-    .slice(1)
-    .filter((price, i) => price.printed - prices[i].printed === 1);
-  return prices.length >= 3 && steps.length >= 0.7 * (prices.length - 1);
 };
 
 const describeColumn = column => {
@@ -45,9 +38,8 @@ const describeColumn = column => {
     isLabelled,
     isAlone: share(price => price.alone) >= 0.8,
     closes: share(price => price.closes) >= 0.5,
-    // Dish numbers count up from the margin, quantities are mostly 1, and vintages are years.
+    // Quantities are mostly 1, and vintages are years.
     holdsOtherNumbers:
-      (countsUp(plain) && (!isLabelled || plain.length >= 5)) ||
       share(price => price.printed === 1) >= 0.5 ||
       share(price => isYear(price) && price.amount % 10 !== 0) >= 0.5 ||
       share(precedesPrice) > 0.5,
@@ -97,6 +89,22 @@ const joinsPlainColumn = (price, column, page) => {
   );
 };
 
+// "Rocky road 12" is a price only in the thick of others like it.
+const isAmongPrices = (price, column, page) =>
+  !page.isReceipt &&
+  price.closes &&
+  column.plain + column.written >= 2 &&
+  !column.holdsOtherNumbers &&
+  [-1, 1]
+    .map(step => price.column[price.row + step])
+    .some(
+      other =>
+        other &&
+        !other.named &&
+        ratio(price.amount, other.amount) < 2 &&
+        Math.abs(other.cell.middle - price.cell.middle) < 3 * price.cell.size,
+    );
+
 const standsByItself = (price, column, page) => {
   const isUnlikely =
     !price.closes ||
@@ -119,6 +127,14 @@ const standsByItself = (price, column, page) => {
     ratio(price.amount, page.listedMiddle) < LIST_SPREAD / 2 &&
     // "Till: 12" is a field of a receipt.
     !(page.isReceipt && /: ?$/.test(price.text.text.slice(0, price.start)));
+  const isUnderPicture =
+    price.captioned &&
+    price.confidence >= LEAST_LONE_CONFIDENCE &&
+    !page.isWrittenOut &&
+    !page.isReceipt &&
+    page.pictured >= 4 &&
+    price.cell.size >= 0.7 * page.tallest &&
+    ratio(price.amount, page.picturedMiddle) < NEIGHBOUR_SPREAD;
   // "4-7" or "4.5/5" with nothing else to go by is hours or a score.
   const isSmallPair =
     (price.range || price.paired || price.nextInRow?.paired) &&
@@ -134,7 +150,7 @@ const standsByItself = (price, column, page) => {
     page.withCents < 3 &&
     !mayBeCents &&
     (price.printed >= 10 || page.listed < 3);
-  return isInList || isAllThereIs || isOnTag;
+  return isInList || isUnderPicture || isAllThereIs || isOnTag;
 };
 
 /** A point is small, and lights and seven-segment displays lose it: 2667 beside 24.38. */
@@ -155,8 +171,12 @@ export const plainPriceTest = page => {
       price.printed < 10 ? LEAST_LONE_CONFIDENCE : LEAST_CONFIDENCE;
     const isCounted =
       price.counted && (page.isReceipt || price.column.length > 1);
+    // "B12" before a name is a dish code, though B may stand for the sign.
+    const isCode =
+      price.leadsWords && !price.labelled && price.sign?.start === price.start;
     if (
-      price.named ||
+      price.numbering ||
+      isCode ||
       isCounted ||
       price.confidence < leastConfidence ||
       page.tillPrintsCents
@@ -164,6 +184,9 @@ export const plainPriceTest = page => {
       return false;
     }
     const column = columnOf(price.column);
+    if (price.named) {
+      return isAmongPrices(price, column, page);
+    }
     const isMarked =
       price.vouched ||
       (price.closes && (price.priced || price.sign) && !precedesPrice(price));

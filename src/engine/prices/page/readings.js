@@ -57,7 +57,7 @@ const supplyThousands = (candidates, habits) => {
       price.amount > 0,
   );
   const short = local.filter(isShort);
-  const signed = short.filter(({form}) => form === 'signed');
+  const signed = short.filter(({sign}) => sign);
   if (
     inFull.length > 0 &&
     inFull.length * 4 >= short.filter(({closes}) => closes).length
@@ -65,9 +65,7 @@ const supplyThousands = (candidates, habits) => {
     return;
   }
   // One small amount with its sign may well be meant: a bag for Rp 200.
-  for (const price of short.filter(
-    ({form}) => form !== 'signed' || signed.length > 1,
-  )) {
+  for (const price of short.filter(({sign}) => !sign || signed.length > 1)) {
     price.guess = {reason: 'thousands', alternative: price.amount};
     price.amount = scaled(price.amount, 1000);
   }

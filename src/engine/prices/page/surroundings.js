@@ -41,12 +41,14 @@ const isUnderHeading = ({cell, frame}, texts) =>
     );
 
 // The next number to the right, unless words come between, as they do before another column's price.
-const nextInRow = ({cell, frame}, near, texts) => {
+const nextInRow = ({cell, frame, currency}, near, texts) => {
   const [next] = near(cell, cell.size)
     .filter(
       other =>
         other.frame === frame &&
+        other.currency === currency &&
         other.cell.left > cell.left &&
+        other.cell.size > 0.6 * cell.size &&
         (other.closes || other.form !== 'plain') &&
         rowOffset(cell, other.cell) < 0.5,
     )
@@ -64,17 +66,43 @@ const nextInRow = ({cell, frame}, near, texts) => {
     : undefined;
 };
 
+// On a menu of pictures the price stands centred above or below the name.
+const isCaptioned = ({cell, frame}, texts) =>
+  frame
+    .around(cell, 2 * cell.size)
+    .some(
+      other =>
+        holdsWords(texts[other.index]) &&
+        Math.abs(other.left + other.right - cell.left - cell.right) <
+          2 * cell.size,
+    );
+
+// Dish numbers count up and stand before the names. A few prices may count up by chance.
+const numbersDishes = column => {
+  const steps = column
+    .slice(1)
+    .filter((price, i) => price.printed - column[i].printed === 1);
+  const leading = column.filter(
+    price => price.leadsWords || !price.labelled || !price.closes,
+  );
+  return (
+    column.length >= 3 &&
+    steps.length >= 0.7 * (column.length - 1) &&
+    (column.length >= 6 || leading.length > column.length / 2)
+  );
+};
+
 /**
  * Adds to each candidate without a sign: `nextInRow`, and `counted` if its column is headed as
  * something else. Plain numbers also learn whether words on their left make them `labelled`,
- * `named` ("Table") or `priced` ("Total").
+ * `named` ("Table") or `priced` ("Total"), and whether they are `captioned`, `numbering` or `leadsWords`.
  */
 export const describeSurroundings = (candidates, texts) => {
-  const near = indexByRow(candidates);
   const isCounted = lazily(([top]) => isUnderHeading(top, texts));
-  for (const price of candidates.filter(({form}) => form !== 'signed')) {
+  const unsigned = candidates.filter(({form}) => form !== 'signed');
+  for (const price of unsigned) {
     price.counted = isCounted(price.column);
-    price.nextInRow = nextInRow(price, near, texts);
+
     if (price.form === 'plain') {
       const hasOwnWords = WORDS.test(price.text.text.slice(0, price.start));
       const left =
@@ -83,8 +111,19 @@ export const describeSurroundings = (candidates, texts) => {
           .before(price.cell)
           .find(({index}) => holdsWords(texts[index]));
       price.labelled = hasOwnWords || Boolean(left);
-      price.named = Boolean(left && endsIn(IDENTIFIERS, texts[left.index]));
+      price.leadsWords = price.frame
+        .after(price.cell)
+        .some(({index}) => holdsWords(texts[index]));
+      price.captioned = price.alone && isCaptioned(price, texts);
+      price.named ||= Boolean(left && endsIn(IDENTIFIERS, texts[left.index]));
       price.priced = Boolean(left && endsIn(PRICE_WORDS, texts[left.index]));
     }
   }
+  const isNumbering = lazily(numbersDishes);
+  unsigned.forEach(
+    price =>
+      (price.numbering = price.form === 'plain' && isNumbering(price.column)),
+  );
+  const near = indexByRow(candidates.filter(({numbering}) => !numbering));
+  unsigned.forEach(price => (price.nextInRow = nextInRow(price, near, texts)));
 };
