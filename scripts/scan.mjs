@@ -1,9 +1,13 @@
 // Reads prices from photos, or from lines of text, with the app's own engine. See docs/prices.md.
+import path from 'node:path';
 import {createInterface} from 'node:readline';
 import {findPrices, linesFromText} from '../src/engine/prices/index.js';
 import {readPhoto} from '../src/engine/scan/photoReader.js';
 import {USAGE, parseOptions, parseRequest} from './scan/options.mjs';
 import {reportItems, tableOf} from './scan/report.mjs';
+
+// npm runs a script in the project's root, wherever it was called from.
+const CALLERS_FOLDER = process.env.INIT_CWD ?? '';
 
 // One bad input is reported in its place, so that results stay in step with inputs.
 const report = async (name, identity, read, {json, to}) => {
@@ -27,7 +31,7 @@ const scanPhotos = async options => {
   const ocr = await createNodeOcr();
   await ocr.warmUp();
   const read = async file => {
-    const frame = await decodePhoto(file);
+    const frame = await decodePhoto(path.resolve(CALLERS_FOLDER, file));
     const started = performance.now();
     const page = await readPhoto(ocr, frame, options);
     const ms = Math.round(performance.now() - started);

@@ -5,11 +5,17 @@ import {createNodeTranslator} from '../lib/nodeTranslator.mjs';
 
 const translator = createNodeTranslator();
 
-const translateLabels = async ({items, lines}, {currency, language}) => {
+const translateLabels = async (
+  {items, lines, pageCurrency},
+  {currency, language},
+) => {
   const labels = items.map(item => item.label ?? lines[item.lineIndex].text);
   // The other lines help to tell the page's language.
   const page = [...labels, ...lines.map(({text}) => text)];
-  const {texts} = await translator.translate(page, {currency, to: language});
+  const {texts} = await translator.translate(page, {
+    currency: pageCurrency ?? currency,
+    to: language,
+  });
   return texts;
 };
 

@@ -38,9 +38,9 @@ export const HABITS = {
     hints: 'Y|丹|冂',
   },
   CNY: {
-    signs: '块|块钱|圆|元整|RMB|yuan|kuai',
+    signs: '块钱|圆|元整|RMB|yuan|kuai',
     abroad: '元|人民币|元人民币|人民幣|RMB',
-    hints: 'Y',
+    hints: 'Y|块',
     subunits: {'角|毛': 10},
   },
   KRW: {abroad: '원|韩元|ウォン', hints: 'W|\\'},

@@ -1,7 +1,7 @@
 // Words that tell what a number beside them is. Model-written.
 // Separated by spaces, with "_" for a space inside a phrase. Case and accents do not matter.
 
-/** After a number: it is a measure. The last row is Cyrillic as a Latin-only reader sees it. */
+/** After a number: it is a measure, or a withdrawn currency. The last row is Cyrillic as a Latin-only reader sees it. */
 export const MEASURES = `
   % ‰ ° º ℃ " ” ″ g gr grs gm gms gram grams gramm grammi gramos grammes kg kgs kilo kilos mg oz 0z fl floz lb lbs
   l lt ltr lit liter liters litre litres litro litros litri ml mle cl dl cc gal qt pint pints
@@ -14,6 +14,7 @@ export const MEASURES = `
   กรัม ก. กก มล ลิตร นาที ชม น. جم غرام كجم كغ مل لتر سعرة גרם
   克 千克 公克 公斤 斤 两 兩 毫升 升 度 寸 吋 米 折 割 倍 年 月 日 天 時 时 点 點 分 秒 歳 才 岁 歲 周年 小时 小時 大卡 号 號 番 階 楼 樓 层 層 丁目 室 路 巷
   グラム キロ ミリ リットル センチ ポイント ヶ月 그램 년 월 일 시 분 층 호 번 세
+  лв лева kn kuna
   r rp mn`;
 
 /** After a number: it counts things. */
@@ -34,7 +35,7 @@ export const IDENTIFIERS = `
   guest guests covers couverts coperti pax qty quantity menge anzahl cant qte count items sold points punkte
   since seit depuis desde dal sinds sedan siden od est estd established anno vintage jahrgang annata cosecha year ©
   page seite pagina size gr. taille talla taglia top zip cp cep plz route aisle step version pin wifi password
-  serves rated rating hour hours พ.ศ ค.ศ 码 碼
+  of limit age ages spf serves rated rating hour hours พ.ศ ค.ศ 码 碼
   visa mastercard amex date datum fecha data time exp open kl
   jan feb mar apr jun jul aug sep sept oct nov dec january february march april june july august september october november december
   street str strasse avenue ave road rd allee weg platz gasse calle jalan jl jln soi
@@ -70,7 +71,8 @@ export const FUELS = `
 export const PER = 'per pro pr pr. par por al a_la le la el je za за 每';
 
 /** After a price: a unit that needs no "per". */
-export const EACH = "each ea c/u cad cadauno pp p.p p.p. stk stuck l'unite шт";
+export const EACH =
+  "each ea c/u cad cadauno pp p.p p.p. stk stuck l'unite шт 一斤 一个 一份 一碗 一串 一杯";
 
 /** Between a count and its price: "3 for £10". */
 export const FOR = 'for fur pour por per voor za за x × で / 에';

@@ -1,17 +1,14 @@
-import {COUNTERS, MEASURES} from '../data/words.js';
+import {PER} from '../data/words.js';
 import {habitsOf} from './currencyHabits.js';
 import {isSpacedLetter, skipAhead, wordAfter} from './lexicon.js';
-import {findNumbers} from './numbers.js';
+import {addRaisedCents, findNumbers} from './numbers.js';
 import {readNumeral, scaled} from './numerals.js';
 import {signAfter, signBefore} from './signs.js';
+import {unitAfter} from './units.js';
 
 const CARATS =
   /(?:gold|vang|emas|oro) (?:1[048]|2[24])k|(?:1[048]|2[24])k (?:gold|emas)/;
 const LEADS_ITS_NUMBER = /[$£¥₩₹₱฿]/;
-
-export const unitAfter = (line, index) =>
-  wordAfter(MEASURES, line.folded, index, ' -') ??
-  wordAfter(COUNTERS, line.folded, index, ' -');
 
 const isDigits = (number, pattern) =>
   Boolean(number) && pattern.test(number.numeral);
@@ -33,13 +30,24 @@ const takeMultiplier = (line, price, next, habits) => {
     !word ||
     isGold ||
     isInFull ||
-    (isLetter && !habits.countsInThousands && !price.sign)
+    (isLetter &&
+      !price.sign &&
+      !(habits.countsInThousands && word.value === 1e3)) ||
+    // After a space or before more text, M is a size.
+    (isLetter &&
+      word.value > 1e3 &&
+      (word.start > price.end || word.end < line.text.length))
   ) {
     return false;
   }
   price.factor = word.value;
   price.end = word.end;
-  const hasDecimals = next?.start === word.end && isDigits(next, /^\d{1,3}$/);
+  const isAttached =
+    next?.start === word.end ||
+    (word.value > 1e3 &&
+      next?.start === word.end + 1 &&
+      next.end === line.text.length);
+  const hasDecimals = isAttached && isDigits(next, /^\d{1,3}$/);
   if (hasDecimals) {
     price.fraction = next.numeral;
     price.end = next.end;
@@ -60,15 +68,18 @@ const takeSubunits = (line, price, next, habits) => {
   const {digits} = habitsOf(price.sign.currency);
   const word = signAfter(line, next.end, habits);
   const isHan = /[元块塊蚊]/.test(line.text[price.end - 1]);
-  const isSymbol = price.sign.end - price.sign.start === 1;
+  const isEuro = /(?:€|euros?)$/.test(
+    line.folded.slice(price.sign.start, price.sign.end),
+  );
+  const closes =
+    next.end === line.text.length || wordAfter(PER, line.folded, next.end);
   const isBare =
     !word &&
     !unitAfter(line, next.end) &&
     !/[/:-]/.test(line.text[next.end] ?? '');
   const fits = isHan
     ? gap === 0 && next.numeral.length <= 2
-    : next.numeral.length === digits &&
-      (gap === 0 || (isSymbol && next.end === line.text.length));
+    : next.numeral.length === digits && (gap === 0 || (isEuro && closes));
   if (word?.divisor) {
     price.fraction = next.numeral.padStart(Math.log10(word.divisor), '0');
   } else if (isBare && fits) {
@@ -82,7 +93,7 @@ const takeSubunits = (line, price, next, habits) => {
 
 // In "2 $5.00" the sign is the next number's, and in "4 € 5 €" it is not.
 const belongsToNext = (line, sign, price, next, habits) => {
-  if (!next || skipAhead(line.text, sign.end) < next.start || sign.divisor) {
+  if (!next || signBefore(line, next.start, habits)?.end !== sign.end) {
     return false;
   }
   const touchesThis = sign.start === price.end;
@@ -90,10 +101,12 @@ const belongsToNext = (line, sign, price, next, habits) => {
   if (price.sign || touchesThis !== touchesNext) {
     return Boolean(price.sign) || touchesNext;
   }
-  const isWhole = isDigits(price, /^\d+$/);
+  const followsCount = isDigits(price, /^\d+$/) && isDigits(next, /\D/);
+  const isSignedTwice =
+    signAfter(line, next.end, habits)?.end === line.text.length;
   return (
-    LEADS_ITS_NUMBER.test(line.text[sign.end - 1]) ||
-    (isWhole && isDigits(next, /\D/) && !signAfter(line, next.end, habits))
+    (LEADS_ITS_NUMBER.test(line.text[sign.end - 1]) || followsCount) &&
+    !isSignedTwice
   );
 };
 
@@ -197,6 +210,8 @@ export const findAmounts = (line, habits) => {
       !/[.,]\d\d?$/.test(price.numeral);
     if (mayHaveSubunits && takeSubunits(line, price, numbers[i + 1], habits)) {
       i++;
+    } else if (mayHaveSubunits) {
+      addRaisedCents(line, price);
     }
     taken = price.end;
     const value = valueOf(price, habits);

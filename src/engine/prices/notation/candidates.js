@@ -1,5 +1,5 @@
 import {PRICE_WORDS, RANGE, SIZES} from '../data/words.js';
-import {findAmounts, unitAfter} from './amounts.js';
+import {findAmounts} from './amounts.js';
 import {isOneOf, wordBefore} from './lexicon.js';
 import {textBefore} from './lineText.js';
 import {findNotPrices} from './notPrices.js';
@@ -7,11 +7,13 @@ import {scaled} from './numerals.js';
 import {countOfPrice, kindsOfPrice, unitOfPrice} from './qualifiers.js';
 import {isRuledOut} from './rulingOut.js';
 import {isFirm} from './signs.js';
+import {unitAfter} from './units.js';
 
 const LEADER = /(?:(?:[.·_-] ?){3}|[…⋯‥]\.*|\|)\s*$/;
 // How many times dearer the top of a range, and the largest of a dish's sizes, can be.
 const RANGE_SPREAD = 8;
 const SIZE_SPREAD = 3;
+const BOTTLE_SPREAD = 5;
 
 /** How a number is written, from the most like a price to the least. */
 const formOf = (price, habits) => {
@@ -32,24 +34,31 @@ const formOf = (price, habits) => {
 };
 
 // "22-25 €", "45/55K" and "$5-8" print the sign or the multiplier once.
-const shareAcrossRange = (line, low, high) => {
+const shareAcrossRange = (line, low, high, habits) => {
   const link = line.folded.slice(low.end, high.start).trim();
   const isRange = isOneOf(RANGE, link);
-  if (!isRange && link !== '/') {
+  const isNextSize =
+    link === '' &&
+    low.sign?.start === low.start &&
+    high.end === line.text.length &&
+    high.amount < low.amount * SIZE_SPREAD;
+  if (!isRange && link !== '/' && !isNextSize) {
     return;
   }
   if (!high.sign && unitAfter(line, high.end)) {
     low.sharesUnit = !low.sign && low.decimals !== 2;
     return;
   }
-  const takesFactor = high.factor && !low.factor && low.amount < 1000;
-  const lowAmount = takesFactor ? scaled(low.amount, high.factor) : low.amount;
+  const factor =
+    high.factor ?? (habits.countsInThousands && high.grouped && 1000);
+  const takesFactor = factor && !low.factor && low.amount < 1000;
+  const lowAmount = takesFactor ? scaled(low.amount, factor) : low.amount;
   high.paired = link === '/';
   if (lowAmount >= high.amount || high.amount > lowAmount * RANGE_SPREAD) {
     return;
   }
   if (takesFactor) {
-    Object.assign(low, {amount: lowAmount, factor: high.factor});
+    Object.assign(low, {amount: lowAmount, factor});
   }
   if (!low.sign && high.sign?.start >= high.digitsEnd) {
     low.sign = high.sign;
@@ -83,7 +92,8 @@ const closesLine = (line, price, next, {currency}) => {
   const isAlike =
     next.form === price.form &&
     Boolean(next.sign) === Boolean(price.sign) &&
-    spread <= SIZE_SPREAD &&
+    // A bottle costs four or five glasses, where a mark or a word shows that both are prices.
+    spread <= (/[^ ]/.test(rest) ? BOTTLE_SPREAD : SIZE_SPREAD) &&
     spread >= 1 / SIZE_SPREAD;
   const isNextSize =
     /[ /|(]/.test(rest) && (words === '' || isOneOf(SIZES, words));
@@ -119,7 +129,7 @@ export const findCandidates = (line, habits) => {
   }
   amounts
     .slice(1)
-    .forEach((high, i) => shareAcrossRange(line, amounts[i], high));
+    .forEach((high, i) => shareAcrossRange(line, amounts[i], high, habits));
   const isNotPrice = findNotPrices(line.folded);
   amounts.forEach((price, i) => {
     const per = unitOfPrice(line, price, amounts[i + 1]);
@@ -137,7 +147,10 @@ export const findCandidates = (line, habits) => {
   });
   const candidates = amounts.filter(
     (price, i) =>
-      !price.ruledOut && amounts[i + 1]?.multiBuy?.start !== price.start,
+      !price.ruledOut &&
+      amounts[i + 1]?.multiBuy?.start !== price.start &&
+      // "3 for 2" is an offer with no price in it.
+      !(price.form === 'plain' && price.multiBuy?.count === price.amount + 1),
   );
   for (let i = candidates.length - 1; i >= 0; i--) {
     const price = candidates[i];
@@ -148,7 +161,8 @@ export const findCandidates = (line, habits) => {
       candidates[i + 1],
     );
     price.vouched = isVouchedFor(line, price);
-    price.lettered = /^[A-Za-z]/.test(line.text[price.unitEnd] ?? '');
+    price.lettered =
+      /^[A-Za-z+]/.test(line.text[price.unitEnd] ?? '') && !price.kinds.length;
     price.closes = closesLine(line, price, candidates[i + 1], habits);
   }
   return candidates;

@@ -112,7 +112,10 @@ export const habitsOf = lazily(currency => {
     dearest: DEAREST * magnitude,
     signs: localSignsOf(currency, cldr, habits),
     multipliers: createLexicon(
-      entriesOf({k: 1e3, ...habits.multipliers}, factor => factor),
+      entriesOf(
+        {k: 1e3, 'm|million|mio|mln': 1e6, ...habits.multipliers},
+        factor => factor,
+      ),
     ),
   };
 });

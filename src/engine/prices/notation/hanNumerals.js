@@ -5,17 +5,29 @@ const countingFrom = (first, digits) =>
 const DIGITS = {
   ...countingFrom(0, '〇一二三四五六七八九'),
   ...countingFrom(0, '零壱弐参'),
+  ...countingFrom(1, '壹贰叁肆伍陆柒捌玖'),
   ...countingFrom(1, '일이삼사오육칠팔구'),
   ...{'○': 0, '◯': 0, O: 0, o: 0, 两: 2, 兩: 2},
 };
 const UNITS = {
-  ...{十: 10, 拾: 10, 百: 100, 千: 1e3, 万: 1e4, 萬: 1e4, 億: 1e8, 亿: 1e8},
+  ...{
+    十: 10,
+    拾: 10,
+    百: 100,
+    佰: 100,
+    仟: 1e3,
+    千: 1e3,
+    万: 1e4,
+    萬: 1e4,
+    億: 1e8,
+    亿: 1e8,
+  },
   ...{십: 10, 백: 100, 천: 1e3, 만: 1e4, 억: 1e8},
 };
 const MYRIAD = 1e4;
 
 const UNIT = `[${Object.keys(UNITS).join('')}]`;
-const DIGIT = '[〇一二三四五六七八九零两兩壱弐参]';
+const DIGIT = '[〇一二三四五六七八九零两兩壱弐参壹贰叁肆伍陆柒捌玖]';
 const FIGURES = '\\d{1,4}(?:[.,]\\d{1,3})?';
 
 /** Figures with units, or a run of numerals in which a zero may be drawn as any ring. */

@@ -136,3 +136,8 @@ const patternOf = lazily(
 
 /** For a list of plain words, with no punctuation in them. */
 export const holdsWord = (list, text) => patternOf(list).test(text);
+
+export const matchAt = (pattern, text, index) => {
+  pattern.lastIndex = index;
+  return pattern.exec(text);
+};

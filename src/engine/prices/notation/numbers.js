@@ -1,6 +1,8 @@
 import {HAN_NUMERAL, readHanNumeral} from './hanNumerals.js';
+import {matchAt} from './lexicon.js';
 import {RAISED_DIGITS} from './lineText.js';
 import {isFirm, signAfter, signBefore} from './signs.js';
+import {unitAfter} from './units.js';
 
 const NUMBER = new RegExp(`(${HAN_NUMERAL})|\\d+(?:[.,']\\d+)*`, 'g');
 const SPACED_GROUPS = /(?: \d{3}(?!\d)){1,4}(?:[.,]\d{1,3}(?!\d))?/y;
@@ -11,11 +13,6 @@ const NO_CENTS =
   /(?:[.,:/] ?[-=]{1,2}|-{1,2}(?=$|[\s)]))(?! ?[\d$€£¥])|[.,:]-{1,2}/y;
 // In euros: a bare "120 220" is two prices, not one above this.
 const DEAREST_SPACED = 400;
-
-export const matchAt = (pattern, text, index) => {
-  pattern.lastIndex = index;
-  return pattern.exec(text);
-};
 
 const spacedGroupsOf = (line, number, habits) => {
   const groups =
@@ -29,6 +26,21 @@ const spacedGroupsOf = (line, number, habits) => {
   const whole = Number(number.numeral + groups.replace(/ |[.,]\d+/g, ''));
   const isAlone = number.start === 0 && follows?.end === line.text.length;
   const isHabit = habits.spacedGroups || habits.countsInThousands;
+  // "$9 650 cal" ends in a measure, and "₹120 220" gives two sizes.
+  const growth = Number(groups) / Number(number.numeral);
+  const isSecondSize =
+    leads?.end === number.start &&
+    !isHabit &&
+    habits.digits > 0 &&
+    growth > 1 &&
+    growth < 3;
+  if (
+    leads &&
+    !follows &&
+    (isSecondSize || unitAfter(line, number.end + groups.length))
+  ) {
+    return '';
+  }
   const joins =
     groups.startsWith(' 0') ||
     isFirm(leads) ||
@@ -74,10 +86,8 @@ const marksCents = ([, mark, cents], {numeral}, habits) =>
     Number(cents) < Number(numeral.replace(/ /g, '')) ||
     cents === '99');
 
-const addCents = (line, number, habits) => {
+export const addRaisedCents = (line, number) => {
   const raised = matchAt(RAISED_CENTS, line.text, number.end);
-  const marked = matchAt(MARKED_CENTS, line.text, number.end);
-  const noCents = matchAt(NO_CENTS, line.text, number.end);
   if (raised) {
     const digits = raised[1].replace(/./g, digit =>
       RAISED_DIGITS.indexOf(digit),
@@ -87,7 +97,13 @@ const addCents = (line, number, habits) => {
     const isFuel = digits === '9' && /^\d[.,]\d\d$/.test(number.numeral);
     number.raised = isFuel || (!hasCents && digits.length > 1) ? digits : '';
     number.end += raised[0].length;
-  } else if (marked && marksCents(marked, number, habits)) {
+  }
+};
+
+const addCents = (line, number, habits) => {
+  const marked = matchAt(MARKED_CENTS, line.text, number.end);
+  const noCents = matchAt(NO_CENTS, line.text, number.end);
+  if (marked && marksCents(marked, number, habits)) {
     extend(number, marked[0], `,${marked[2]}`);
   } else if (noCents) {
     number.dashed = true;
@@ -100,17 +116,17 @@ const addLeadingMark = (line, number, habits) => {
   const before = line.text.slice(Math.max(0, number.start - 4), number.start);
   const mark = /(?:^|[^\p{L}\d.,…·)\ufffd-])(-{0,2}[.,])$/u.exec(before)?.[1];
   const followsDots = /[.…·] [.,]$/.test(before);
-  if (
+  const isFraction =
     mark &&
     !followsDots &&
     /^\d\d$/.test(number.numeral) &&
-    habits.magnitude <= 10
-  ) {
-    const sign = signBefore(line, number.start, habits);
-    if (!sign) {
-      number.start -= mark.length;
-      number.numeral = `0.${number.numeral}`;
-    }
+    habits.magnitude <= 10 &&
+    // The point of "Fr.50" is the sign's, and ".99¢" is meant as 99 cents.
+    !signBefore(line, number.start, habits) &&
+    !signAfter(line, number.end, habits)?.divisor;
+  if (isFraction) {
+    number.start -= mark.length;
+    number.numeral = `0.${number.numeral}`;
   }
 };
 
@@ -131,6 +147,7 @@ export const findNumbers = (line, habits) => {
     } else {
       extend(number, spacedGroupsOf(line, number, habits));
       extend(number, looseTailOf(line, number, habits));
+      addRaisedCents(line, number);
       addCents(line, number, habits);
       addLeadingMark(line, number, habits);
     }

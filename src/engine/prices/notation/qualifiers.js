@@ -1,7 +1,12 @@
 import {COUNTERS, EACH, FOR, MEASURES, PER, QUALIFIERS} from '../data/words.js';
-import {skipAhead, skipBack, wordAfter, wordBefore} from './lexicon.js';
+import {
+  matchAt,
+  skipAhead,
+  skipBack,
+  wordAfter,
+  wordBefore,
+} from './lexicon.js';
 import {printedText} from './lineText.js';
-import {matchAt} from './numbers.js';
 
 const UNIT = /(?:\d{1,4}(?:[.,]\d)? ?)?[\p{L}\p{M}\ufffd]{1,12}/uy;
 const COUNT = /(?:^|[^\d.,])([1-9]\d?) ?([\p{L}.]{0,12}) ?$/u;
@@ -18,29 +23,35 @@ const unitAt = (line, index) => {
   );
 };
 
-const isKnownUnit = (line, {unit, end}) =>
-  [MEASURES, COUNTERS, EACH].some(
-    list => wordBefore(list, line.folded, end, '') && unit,
+const isKnownUnit = (line, {end}) =>
+  [MEASURES, COUNTERS, EACH].some(list =>
+    wordBefore(list, line.folded, end, ''),
   );
 
 /** "/kg", "per 100g" or "each" after a price, as {unit, end}. */
 export const unitOfPrice = (line, price, next) => {
+  // In "50/60฿", "45K/55K" and "3 por R$ 10" what follows is a price.
+  const isUnit = found =>
+    found && !(next?.start < found.end && (next.sign || next.factor));
   const slash = skipAhead(line.text, price.end);
   if (line.text[slash] === '/') {
     const found = unitAt(line, slash + 1);
-    // In "50/60฿" and "45K/55K" the slash parts two prices.
-    const isPrice = next?.start < found?.end && (next.sign || next.factor);
-    return isPrice ? null : found;
+    return isUnit(found) ? found : null;
   }
   const per = wordAfter(PER, line.folded, price.end);
   const found = per && unitAt(line, per.end);
   if (
-    found &&
+    isUnit(found) &&
     (isKnownUnit(line, found) || line.folded.startsWith('per', per.start))
   ) {
     return found;
   }
-  const each = wordAfter(EACH, line.folded, price.end, OPENING);
+  // A market sign's "1.99 lb" is a price, as no weight is meant to end in .99.
+  const weight =
+    /[.,]99$/.test(price.numeral) &&
+    !next &&
+    wordAfter('lb kg', line.folded, price.end);
+  const each = weight || wordAfter(EACH, line.folded, price.end, OPENING);
   return each && {unit: printedText(line, each.start, each.end), end: each.end};
 };
 

@@ -5,12 +5,16 @@ import {
   STREETS,
   STRICT_IDENTIFIERS,
 } from '../data/words.js';
-import {unitAfter} from './amounts.js';
-import {isSpacedLetter, wordAfter, wordBefore} from './lexicon.js';
+
+import {fold, isSpacedLetter, wordAfter, wordBefore} from './lexicon.js';
 import {textBefore} from './lineText.js';
+import {unitAfter} from './units.js';
 
 const STREET_ENDING =
   /(?:stra(?:ss|ß)e|str\.|gasse|platz|straat|gracht|gatan|vagen|veien|gade|utca|nummer|nr\.?)[ :]*$/;
+const OPENING_HOURS =
+  /\b(?:open|opens|closed|closes|geoffnet|ouvert|abierto|aperto|horario|orario)(?: (?:at|from|until|ab|bis|des|a|de|dalle))?:? $/;
+const CLOCK_TIME = /^(?:1?\d|2[0-4])\.(?:00|15|30|45)$/;
 const TIMES_A_COUNT = /^ ?\d{1,3}(?![.,]\d\d(?!\d))(?:\D|$)/;
 
 const isMeasured = (line, price, habits) => {
@@ -54,6 +58,7 @@ const isInCode = (line, price) => {
     !/\p{L}\p{Ll}{3}$|\p{Lu}{5}$/u.test(before);
   return (
     followsLetters ||
+    /\d\+$/.test(before) ||
     (/[A-Z\d]-$/.test(before) && !price.paired) ||
     (/^(?:[A-Za-z]\d|-[A-Za-z\d])/.test(after) && !price.range) ||
     (Boolean(price.sign) && /\d$/.test(before))
@@ -66,7 +71,12 @@ const isNamed = (line, price, previous) => {
       (previous?.named && previous.end - previous.start > 1)) &&
     /^[ /-]$/.test(line.text.slice(previous.end, price.start));
   if (price.form === 'money') {
-    return wordBefore(STRICT_IDENTIFIERS, line.folded, price.start, ' .:');
+    const isTime =
+      CLOCK_TIME.test(price.numeral) &&
+      OPENING_HOURS.test(fold(textBefore(line, price.start)));
+    return (
+      isTime || wordBefore(STRICT_IDENTIFIERS, line.folded, price.start, ' .:')
+    );
   }
   return (
     continuesName ||
@@ -122,9 +132,12 @@ export const isRuledOut = (line, price, previous, isNotPrice, habits) => {
   }
   price.identifies = Boolean(isNamed(line, price, previous));
   // Such words also end the names of dishes, so the page has the last word.
-  price.named =
-    price.form === 'plain' &&
-    Boolean(wordBefore(IDENTIFIERS, line.folded, price.start, ' .:#'));
+  const name = wordBefore(IDENTIFIERS, line.folded, price.start, ' .:#');
+  const isUnitOfPrevious =
+    previous &&
+    name?.start <= previous.end + 1 &&
+    unitAfter(line, previous.end);
+  price.named = price.form === 'plain' && Boolean(name) && !isUnitOfPrevious;
   return Boolean(
     price.identifies ||
     price.padded ||

@@ -2,6 +2,7 @@ import {foreignSigns} from './currencyHabits.js';
 import {isSpacedLetter, skipAhead, skipBack} from './lexicon.js';
 
 const GAP = ' \t';
+const ALWAYS_FOLLOWS = /[円圓元块塊蚊원]/;
 
 /** Whether a sign is more than a hint. */
 export const isFirm = sign => Boolean(sign) && !sign.hint;
@@ -41,7 +42,12 @@ export const signBefore = (line, index, habits) => {
   );
   const isCode = sign?.hint && line.text[index - 1] === '-';
   const onlyFollows =
-    sign && (sign.divisor || sign.wordy || sign.spelled || isCode);
+    sign &&
+    (sign.divisor ||
+      sign.wordy ||
+      sign.spelled ||
+      isCode ||
+      ALWAYS_FOLLOWS.test(line.text[end - 1]));
   return onlyFollows ? null : (sign ?? gluedSymbol(line, end, habits));
 };
 

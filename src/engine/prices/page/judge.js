@@ -11,6 +11,7 @@ const BOTTLE_SIZES = [0.1, 0.2, 0.25, 0.3, 0.33, 0.4, 0.5, 0.7, 0.75];
 
 const isBottleSize = price =>
   BOTTLE_SIZES.includes(price.amount) &&
+  !/^ ?[x×]/.test(price.text.folded.slice(price.end, price.end + 2)) &&
   price.nextInRow?.amount > 3 * price.amount;
 
 // Some tills print quantities like money. They show as a factor of the row's total: 2.00 3.50 7.00.

@@ -12,7 +12,14 @@ const NEIGHBOUR_SPREAD = 4;
 const FEW_LINES = 3;
 
 // Of the numbers in a row the price comes last, unless they are the prices of several sizes.
-const precedesPrice = ({nextInRow: next, amount, decimals, sign, start}) => {
+const precedesPrice = ({
+  nextInRow: next,
+  amount,
+  decimals,
+  sign,
+  start,
+  cell,
+}) => {
   if (!next || (sign && sign.start > start)) {
     return false;
   }
@@ -22,7 +29,7 @@ const precedesPrice = ({nextInRow: next, amount, decimals, sign, start}) => {
   }
   return isWritten(next)
     ? decimals > 0 || next.decimals === 0 || spread > 1.6
-    : spread > NEIGHBOUR_SPREAD;
+    : spread > NEIGHBOUR_SPREAD && next.cell.index !== cell.index;
 };
 
 const describeColumn = column => {
@@ -52,11 +59,11 @@ const standsOut = (price, page) =>
   price.cell.size >= 0.6 * page.tallest &&
   price.cell.size >= (page.tallAlone >= 3 ? 1 : 1.4) * page.textSize;
 
-// Postal codes and article numbers end anyhow. Prices of five digits end in 0 or 9.
+// Postal codes and article numbers end anyhow. Prices of five digits do not.
 const isRound = ({amount, grouped}, habits) =>
   habits.countsInThousands
     ? amount % 50 === 0
-    : grouped || amount < 10000 || [0, 9].includes(amount % 10);
+    : grouped || amount < 10000 || [0, 50, 80, 90, 99].includes(amount % 100);
 
 const joinsWrittenColumn = (price, column, {habits}) =>
   price.closes &&

@@ -1,6 +1,6 @@
-import {unitAfter} from '../notation/amounts.js';
 import {RAISED_DIGITS} from '../notation/lineText.js';
 import {signAfter} from '../notation/signs.js';
+import {unitAfter} from '../notation/units.js';
 
 const LONGEST_PIECE = 12;
 
@@ -39,7 +39,7 @@ const areCentsOf = (whole, piece, texts, habits) => {
   ) {
     return false;
   }
-  const hasMark = match[1] || /[.,]$/.test(texts[whole.index].text);
+  const hasMark = match[1] || /[.,€]$/.test(texts[whole.index].text);
   const scale = piece.size / whole.size;
   const gap = gapAfter(whole, piece);
   return (
@@ -99,7 +99,7 @@ export const joinSplitPrices = (lines, texts, frameOf, habits) => {
   const results = [...texts];
   const signs = texts.map(text => loneSignOf(text, habits));
   texts.forEach((text, index) => {
-    if (!results[index] || !/^[\d.,]|[\d⁰-⁹¹²³][.,]?$/.test(text.text)) {
+    if (!results[index] || !/^[\d.,]|[\d⁰-⁹¹²³][.,€]?$/.test(text.text)) {
       return;
     }
     const frame = frameOf(lines[index]);
@@ -108,7 +108,7 @@ export const joinSplitPrices = (lines, texts, frameOf, habits) => {
       .around(cell, cell.size)
       .filter(other => results[other.index] === texts[other.index]);
     const cents =
-      /(?:^|[^\d.,])(?:\d{1,3}[ .,])?\d{1,4}[.,]?$/.test(text.text) &&
+      /(?:^|[^\d.,])(?:\d{1,3}[ .,])?\d{1,4}[.,€]?$/.test(text.text) &&
       !/[.,]\d\d?$/.test(text.text) &&
       around.find(other => areCentsOf(cell, other, texts, habits));
     const last = cents || cell;
