@@ -12,56 +12,69 @@ import {buildClues} from '../packs/clues.mjs';
 import {COLUMNS, readConcepts, readWordList} from '../packs/glossary.mjs';
 import {createMeanings} from '../packs/meanings.mjs';
 
-export default () => {
+/** Each language's settings and entries. Its `own` list overrides the `shared` concepts. */
+const readLanguages = () => {
   const concepts = readConcepts();
   const {piecesOf, termsOf} = createMeanings(concepts);
   const withPieces = entries =>
     entries.map(({forms, gloss}) => ({forms, pieces: piecesOf(gloss)}));
-  const international = withPieces(readWordList('international.txt').entries);
-  const isFoodGloss = gloss => termsOf(gloss).at(-1)?.found?.edible;
-
-  const languages = COLUMNS.map(code => {
-    const {settings, entries} = readWordList(`languages/${code}.txt`);
-    const own = withPieces(entries);
-    const shared = concepts.map(({role, english, forms}) => ({
+  const conceptsIn = code =>
+    concepts.map(({role, english, forms}) => ({
       forms: forms[code],
       pieces: [[role, english]],
     }));
-    const borrowed = settings.scripts === 'latin' ? international : [];
-    return {
-      code,
-      settings,
-      own,
-      shared,
-      entries: [...own, ...shared, ...borrowed],
-    };
-  });
+  const international = withPieces(readWordList('international.txt').entries);
+  const englishLoans = conceptsIn('en').map(entry => ({
+    ...entry,
+    forms: entry.forms.filter(form => form.length > 3),
+  }));
+  const isFoodGloss = gloss => termsOf(gloss).at(-1)?.found?.edible;
 
+  return COLUMNS.map(code => {
+    const {settings, entries} = readWordList(`languages/${code}.txt`);
+    const own = withPieces(entries);
+    const shared = conceptsIn(code);
+    const isLatin = settings.scripts === 'latin';
+    const written = [...own, ...shared, ...(isLatin ? international : [])];
+    const longTail = [
+      ...(isLatin ? englishLoans : []),
+      ...(code === 'zh'
+        ? withPieces(dictionaryEntries(isFoodGloss, written))
+        : []),
+    ];
+    return {code, settings, own, shared, written, longTail};
+  });
+};
+
+const packText = ({code, settings, own, shared, written, longTail}) => {
+  const entries = [...written, ...longTail];
+  const variants = settings.twins
+    ? characterVariants(code, entries, settings.twins)
+    : {};
+  const vocabulary = {settings, entries: [...shared, ...own]};
+  return JSON.stringify({
+    reading: buildReading({settings, entries, variants}),
+    writing: {
+      ...(code !== 'en' && {[code]: buildWriting(vocabulary)}),
+      ...(code === 'zh' && {
+        'zh-Hant': buildWriting(vocabulary, toTraditional),
+      }),
+    },
+  });
+};
+
+export default () => {
+  const languages = readLanguages();
+  const texts = languages.map(packText);
   rmSync(fromRoot('generated/packs'), {recursive: true, force: true});
   const manifest = {};
-  for (const {code, settings, own, shared, entries: written} of languages) {
-    const longTail =
-      code === 'zh' ? withPieces(dictionaryEntries(isFoodGloss)) : [];
-    const entries = [...written, ...longTail];
-    const variants = settings.scripts.includes('han')
-      ? characterVariants(code, entries)
-      : {};
-    const vocabulary = {settings, entries: [...shared, ...own]};
-    const text = JSON.stringify({
-      reading: buildReading({settings, entries, variants}),
-      writing: {
-        ...(code !== 'en' && {[code]: buildWriting(vocabulary)}),
-        ...(code === 'zh' && {
-          'zh-Hant': buildWriting(vocabulary, toTraditional),
-        }),
-      },
-    });
-    const sha256 = createHash('sha256').update(text).digest('hex');
+  languages.forEach(({code: lang}, i) => {
+    const sha256 = createHash('sha256').update(texts[i]).digest('hex');
     // The name changes with the content, so a host can serve several app versions.
-    const file = `${code}-${sha256.slice(0, 8)}.json`;
-    writeProjectFile(`generated/packs/${file}`, text);
-    manifest[code] = {lang: code, file, bytes: Buffer.byteLength(text), sha256};
-  }
+    const file = `${lang}-${sha256.slice(0, 8)}.json`;
+    writeProjectFile(`generated/packs/${file}`, texts[i]);
+    manifest[lang] = {lang, file, bytes: Buffer.byteLength(texts[i]), sha256};
+  });
   writeDataModule('src/engine/translation/generated/manifest.js', manifest);
   writeDataModule(
     'src/engine/translation/generated/clues.js',

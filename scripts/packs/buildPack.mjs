@@ -4,6 +4,8 @@ import {
   wordsOf,
 } from '../../src/engine/translation/spelling.js';
 
+const THAI_TONES = /[\u0e47-\u0e4c]/g;
+
 /** The half of a pack that reads a language. Earlier entries win over later ones. */
 export const buildReading = ({settings, entries, variants}) => {
   const rules = {endings: settings.endings, variants};
@@ -12,34 +14,43 @@ export const buildReading = ({settings, entries, variants}) => {
   const between = ['latin', 'cyrillic'].includes(scripts[0]) ? ' ' : '';
   const meanings = new Map();
   const byKey = new Map();
-  for (const {forms, pieces} of entries) {
-    for (const form of forms) {
-      const meaning = JSON.stringify(
-        form.startsWith('~') ? [['after', pieces[0][1]]] : pieces,
-      );
-      const words = wordsOf(tidy(form));
-      const key = words.map(word => stem(plain(word.text))).join('');
-      const spelling = words
-        .map(({text, script}) => (script === 'han' ? plain(text) : text))
-        .join(between)
-        .replaceAll('İ', 'i')
-        .toLowerCase();
+
+  const add = (form, pieces) => {
+    const words = wordsOf(tidy(form));
+    const plains = words.map(word => plain(word.text));
+    const spelling = words
+      .map(({text, script}, i) => (script === 'han' ? plains[i] : text))
+      .join(between)
+      .replaceAll('İ', 'i')
+      .toLowerCase();
+    const meaning = JSON.stringify(
+      form.startsWith('~') ? [['after', pieces[0][1]]] : pieces,
+    );
+    // "heiß" loses its last letter to the endings, but is itself the stem of "heißen".
+    const ownStem = plains.length === 1 && plains[0];
+    for (const key of [plains.map(stem).join(''), ownStem]) {
       const known = byKey.get(key) ?? [];
       if (key && !known.some(([, other = key]) => other === spelling)) {
-        if (!meanings.has(meaning)) {
-          meanings.set(meaning, meanings.size);
-        }
-        const index = meanings.get(meaning);
+        const index = meanings.get(meaning) ?? meanings.size;
+        meanings.set(meaning, index);
         byKey.set(key, [
           ...known,
           spelling === key ? [index] : [index, spelling],
         ]);
       }
     }
+  };
+  // Thai is read again without its tone marks, the first thing that a recogniser loses.
+  for (const respell of [form => form, form => form.replace(THAI_TONES, '')]) {
+    for (const {forms, pieces} of entries) {
+      forms.forEach(form => add(respell(form), pieces));
+    }
   }
   return {
     ...rules,
     scripts,
+    compounds: 'compounds' in settings,
+    tonal: 'tonal' in settings,
     headFirst: settings.order === 'head-first',
     meanings: [...meanings.keys()].map(meaning => JSON.parse(meaning)),
     entries: Object.fromEntries(byKey),

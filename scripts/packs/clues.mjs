@@ -2,6 +2,7 @@
 import {clueOf} from '../../src/engine/translation/clue.js';
 import {OTHER_SCRIPTS} from '../../src/engine/translation/regions.js';
 import {tidy, wordsOf} from '../../src/engine/translation/spelling.js';
+import {toTraditional} from './chinese.mjs';
 import {readWordList} from './glossary.mjs';
 
 const knownOf = forms => {
@@ -9,21 +10,26 @@ const knownOf = forms => {
   return ` ${[...new Set(starts)].sort().join(' ')} `;
 };
 
-/** `languages` are the supported ones: {code, settings, entries}. */
+const formsOf = entries => entries.flatMap(entry => entry.forms);
+
+/** `languages` are the supported ones: {code, settings, written}. */
 export const buildClues = languages => {
-  const others = readWordList('unsupported.txt');
-  const all = [
-    ...languages.map(({code, settings, entries}) => ({
+  const others = readWordList('clues.txt');
+  const everyday = code =>
+    formsOf(others.entries.filter(({gloss}) => gloss === code));
+  const supported = languages.map(({code, settings, written}) => ({
+    code,
+    letters: settings.letters,
+    forms: [...formsOf(written), ...everyday(code)],
+  }));
+  const unsupported = Object.entries(others.settings).map(
+    ([code, letters]) => ({
       code,
-      letters: settings.letters,
-      forms: entries.flatMap(entry => entry.forms),
-    })),
-    ...others.entries.map(({forms, gloss: code}) => ({
-      code,
-      letters: others.settings[code],
-      forms,
-    })),
-  ];
+      letters,
+      forms: everyday(code),
+    }),
+  );
+  const all = [...supported, ...unsupported];
   const writtenIn = script =>
     all
       .filter(({forms}) => wordsOf(forms.join(' '))[0].script === script)
@@ -32,10 +38,15 @@ export const buildClues = languages => {
         letters,
         known: knownOf(forms),
       }));
+  const han = formsOf(supported)
+    .join('')
+    .match(/\p{Script=Han}/gu)
+    .join('');
   const names = new Intl.DisplayNames('en', {type: 'language'});
   const codes = [...all.map(({code}) => code), ...Object.keys(OTHER_SCRIPTS)];
   return {
     alphabets: {latin: writtenIn('latin'), cyrillic: writtenIn('cyrillic')},
+    han: [...new Set(han + [...han].map(toTraditional).join(''))].join(''),
     names: Object.fromEntries(codes.map(code => [code, names.of(code)])),
   };
 };

@@ -38,7 +38,12 @@ export const readConcepts = () =>
         );
         const [english] = forms.en;
         forms.en = forms.en.map(form => form.replace(/\(e?s\)/, ''));
-        return {role, english, forms, edible: file.startsWith('food')};
+        return {
+          role,
+          english,
+          forms,
+          edible: file.startsWith('food') && role !== 'part',
+        };
       });
     });
 
@@ -55,7 +60,15 @@ export const readWordList = file => {
       if (!gloss?.trim() || extra !== undefined) {
         throw new Error(`${place} is not "form, form = meaning"`);
       }
-      entries.push({forms: formsOf(forms), gloss: gloss.trim()});
+      const groups = gloss.includes('*')
+        ? formsOf(forms).map(form => [form])
+        : [formsOf(forms)];
+      entries.push(
+        ...groups.map(group => ({
+          forms: group,
+          gloss: gloss.trim().replace('*', group[0]),
+        })),
+      );
     }
   }
   return {settings, entries};

@@ -21,7 +21,7 @@ export const createMeanings = concepts => {
       .join(' ')
       .replace(/ ,/g, ',');
 
-  /** "grilled pork skewer with salt" is a trait, a dish and a tail, which can each move. */
+  /** "grilled pork skewer with salt" is a prefix, a dish and a tail, which can each move. */
   const piecesOf = gloss => {
     const [, role, marked] = gloss.match(MARKED) ?? [];
     const [, name, note] = (marked ?? gloss).match(NAMED) ?? [];
@@ -46,7 +46,7 @@ export const createMeanings = concepts => {
     const lastRole = nouns.at(-1)?.role;
     const isWhole = nouns.length > 1 && lastRole === 'part';
     return [
-      ['trait', textOf(traits)],
+      [nouns.length ? 'prefix' : 'trait', textOf(traits)],
       [isWhole ? 'food' : lastRole, textOf(nouns)],
       ['tail', textOf(terms.slice(main.length))],
     ].filter(([, text]) => text);

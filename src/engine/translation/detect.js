@@ -1,145 +1,99 @@
-// Tells each line's language from its page and currency. It needs no pack, only the app's own clues.
+// Tells each line's language from its page and the currency. A language that is not spoken
+// where the currency is used needs plain evidence, since misread text resembles anything.
 import {boundedCache} from './boundedCache.js';
-import {clueOf} from './clue.js';
+import {evidenceOf, maxBy, sum} from './evidence.js';
 import clues from './generated/clues.js';
-import {OTHER_SCRIPTS, isSpokenWith} from './regions.js';
-import {wordsOf} from './spelling.js';
-import {partsOf} from './wording.js';
+import {isSpokenWith} from './regions.js';
 
-const ALPHABETS = ['latin', 'cyrillic'];
-const FAMILIES = {hiragana: 'han', katakana: 'han', hangul: 'ko', thai: 'th'};
-// Letters of an alphabet that one character is worth.
-const DENSITY = {han: 2.5, ko: 2.5};
-const JAPANESE_FORMS = /[焼丼鶏円込畑串鰤揚刺麺]/g;
-const LOCAL_BONUS = 1.3;
-// A language named by the currency alone still wins when no other knows this share of the page.
-const LOCAL_SHARE = 0.3;
+// A local language's score is raised by a factor, and by a share of the text's size.
+const LOCAL_FACTOR = 1.3;
+const LOCAL_HEAD_START = 0.15;
+// Any other must know this share of the text, and more than one word of it.
+const FOREIGN_SHARE = 0.5;
+const FOREIGN_SCORE = 9;
+const FOREIGN_HAN_SHARE = 0.7;
+// The share of a page that a second language must hold.
+const BILINGUAL_SHARE = 0.15;
 
-const sum = numbers => numbers.reduce((total, number) => total + number, 0);
-const maxBy = (list, score) =>
-  list.reduce((best, item) => (score(item) > score(best) ? item : best));
-
-const wordScore = (word, {known, letters}) => {
-  const clue = clueOf(word);
-  const marked =
-    letters && [...word.toLowerCase()].some(l => letters.includes(l));
-  let share = 0;
-  if (known.includes(` ${clue} `)) {
-    share = 1;
-  } else if (clue.length > 4 && known.includes(` ${clue.slice(0, -1)}`)) {
-    share = 0.6;
-  } else if (clue.length > 5 && known.includes(` ${clue.slice(0, 4)} `)) {
-    share = 0.3;
-  }
-  return Math.min(word.length, 8) * share + (marked ? 2 : 0);
-};
-
-const recentWords = boundedCache(4000);
-const scoresOf = (word, alphabet) =>
-  recentWords(word, () =>
-    clues.alphabets[alphabet].map(language => wordScore(word, language)),
-  );
-
-/** A line's main family of scripts, its size, and what speaks for each language in it. */
-const examine = text => {
-  const wording = partsOf(text)
-    .map(part => part.words ?? '')
-    .join(' ');
-  const words = wordsOf(wording);
-  const sizes = {};
-  for (const word of words) {
-    const family = FAMILIES[word.script] ?? word.script;
-    sizes[family] =
-      (sizes[family] ?? 0) + word.text.length * (DENSITY[family] ?? 1);
-  }
-  for (const [language, pattern] of Object.entries(OTHER_SCRIPTS)) {
-    const size = wording.match(pattern)?.join('').length;
-    if (size) {
-      sizes[language] = size;
-    }
-  }
-  const families = Object.keys(sizes);
-  if (!families.length) {
-    return {size: 0};
-  }
-  // Beside another script, Latin words are usually the menu's own translation.
-  const family = maxBy(families, f =>
-    f === 'latin' && sizes[f] > 0 ? Math.min(sizes[f], 4) : sizes[f],
-  );
-  const line = {family, size: sizes[family]};
-  if (ALPHABETS.includes(family)) {
-    const scores = words
-      .filter(word => word.script === family)
-      .map(word => scoresOf(word.text, family));
-    line.scores = clues.alphabets[family].map((_, i) =>
-      sum(scores.map(s => s[i])),
-    );
-  } else if (family === 'han') {
-    const kana = words.filter(word => word.script.endsWith('ana'));
-    line.kana = sum(kana.map(word => word.text.length)) * DENSITY.han;
-    line.japaneseForms =
-      (wording.match(JAPANESE_FORMS)?.length ?? 0) * DENSITY.han;
-  }
-  return line;
-};
+const sizeOf = lines => sum(lines, line => line.size);
 
 const chineseOrJapanese = (lines, currency) => {
-  const share = field =>
-    sum(lines.map(line => line[field])) / sum(lines.map(line => line.size));
+  const share = field => sum(lines, line => line[field]) / sizeOf(lines);
   if (isSpokenWith('zh', currency)) {
-    return share('kana') > 0.25 ? 'ja' : 'zh';
+    return share('japanese') > 0.3 ? 'ja' : 'zh';
   }
-  return isSpokenWith('ja', currency) ||
-    share('kana') + share('japaneseForms') > 0.08
-    ? 'ja'
-    : 'zh';
+  if (isSpokenWith('ja', currency)) {
+    return 'ja';
+  }
+  if (share('familiar') < FOREIGN_HAN_SHARE) {
+    return null;
+  }
+  return share('japanese') > 0.08 ? 'ja' : 'zh';
+};
+
+/** The likeliest language of lines in one alphabet, as {code, index}, or null. */
+const likeliest = (lines, alphabet, currency) => {
+  const size = sizeOf(lines);
+  const candidates = clues.alphabets[alphabet].flatMap(({code}, index) => {
+    const score = sum(lines, line => line.scores[index]);
+    if (isSpokenWith(code, currency)) {
+      return {
+        code,
+        index,
+        score: score * LOCAL_FACTOR + size * LOCAL_HEAD_START,
+      };
+    }
+    // Many menus have English, and only Russian is read in Cyrillic.
+    const isPlain =
+      code === 'ru' ||
+      (score >= size * FOREIGN_SHARE &&
+        (code === 'en' || score >= FOREIGN_SCORE));
+    return isPlain ? {code, index, score} : [];
+  });
+  return candidates.length ? maxBy(candidates, ({score}) => score) : null;
 };
 
 /** The page's language for each line, or its second one where a bilingual page shows it. */
 const alphabetLanguages = (lines, alphabet, currency) => {
-  const languages = clues.alphabets[alphabet].map(({code}, index) => ({
-    code,
-    index,
-    local: isSpokenWith(code, currency),
-  }));
-  const bestFor = some =>
-    maxBy(languages, ({index, local}) => {
-      const score = sum(some.map(line => line.scores[index]));
-      return local
-        ? score * LOCAL_BONUS +
-            sum(some.map(line => line.size)) * LOCAL_SHARE * 0.5
-        : score;
-    });
-  const first = bestFor(lines);
-  const beats = (line, {index}) =>
-    line.scores[index] > line.scores[first.index] * 1.3 + 2;
+  const first = likeliest(lines, alphabet, currency);
+  const beatsFirst = (line, score) =>
+    score > (first ? line.scores[first.index] : 0) * LOCAL_FACTOR + 2;
   const strangers = lines.filter(line =>
-    languages.some(other => beats(line, other)),
+    beatsFirst(line, Math.max(...line.scores)),
   );
-  const second = bestFor(strangers);
-  const seconds = new Set(strangers.filter(line => beats(line, second)));
-  const isBilingual = seconds.size >= lines.length * 0.15;
-  return lines.map(
-    line => (isBilingual && seconds.has(line) ? second : first).code,
+  const second =
+    strangers.length > 0 && likeliest(strangers, alphabet, currency);
+  const seconds = strangers.filter(
+    line => second && beatsFirst(line, line.scores[second.index]),
   );
+  const inSecond = new Set(
+    sizeOf(seconds) >= sizeOf(lines) * BILINGUAL_SHARE ? seconds : [],
+  );
+  return lines.map(line => (inSecond.has(line) ? second : first)?.code ?? null);
+};
+
+const familyLanguages = (lines, family, currency) => {
+  if (clues.alphabets[family]) {
+    return alphabetLanguages(lines, family, currency);
+  }
+  const language =
+    family === 'han' ? chineseOrJapanese(lines, currency) : family;
+  return lines.map(() => language);
 };
 
 const recentLines = boundedCache(1000);
 
-/** For each text {language, size}, with a null language where it has no words. */
+/** For each text {language, size}, with a null language where none can be told. */
 export const detectLanguages = (texts, currency) => {
-  const lines = texts.map(text => recentLines(text, () => examine(text)));
+  const lines = texts.map(text => recentLines(text, () => evidenceOf(text)));
   const languageOf = new Map();
   for (const family of new Set(
     lines.map(line => line.family).filter(Boolean),
   )) {
     const members = lines.filter(line => line.family === family);
-    const languages = ALPHABETS.includes(family)
-      ? alphabetLanguages(members, family, currency)
-      : Array(members.length).fill(
-          family === 'han' ? chineseOrJapanese(members, currency) : family,
-        );
-    members.forEach((line, i) => languageOf.set(line, languages[i]));
+    familyLanguages(members, family, currency).forEach((language, i) =>
+      languageOf.set(members[i], language),
+    );
   }
   return lines.map(line => ({
     language: languageOf.get(line) ?? null,

@@ -1,7 +1,6 @@
 // Puts pieces of meaning into English word order. English is the step between any two languages.
 
 const isNoun = piece => ['dish', 'food', 'part'].includes(piece?.role);
-const isQuality = piece => ['trait', 'unknown'].includes(piece.role);
 const lastOf = list => list[list.length - 1];
 
 // A countable food is written "mushroom(s)": plural alone, singular before another noun.
@@ -31,55 +30,93 @@ const withoutRepeats = pieces => {
   );
 };
 
-/** Nouns with their qualities, and with each cut joined to its animal. */
+/**
+ * Nouns with what belongs to them: `qualities` go before, `unknown` words stay behind,
+ * and `link` is the "of" or "and" that led to the noun.
+ */
 const nounGroups = (pieces, headFirst) => {
   const groups = [];
-  let waiting = [];
-  let link = null;
-  for (const piece of pieces) {
+  let next = {qualities: [], unknown: []};
+  for (const {role, text} of pieces) {
     const last = lastOf(groups);
-    if (isQuality(piece)) {
-      const follows = headFirst && last && !link;
-      (follows ? last.qualities : waiting).push(piece.text);
-    } else if (isNoun(piece)) {
-      const joins = last && link !== 'and';
-      if (joins && last.role === 'part' && piece.role === 'food') {
-        last.text = `${singular(piece.text)} ${last.text}`;
-        last.role = 'food';
-        last.qualities.push(...waiting);
-      } else if (
-        joins &&
-        !link &&
-        last.role === 'food' &&
-        piece.role === 'part'
-      ) {
-        last.text = `${singular(last.text)} ${piece.text}`;
-        last.qualities.push(...waiting);
-      } else {
-        groups.push({
-          role: piece.role,
-          text: piece.text,
-          qualities: waiting,
-          link,
-        });
-      }
-      waiting = [];
-      link = null;
-    } else if (last && ['of', 'and'].includes(piece.role)) {
-      link = piece.role;
+    const follows = headFirst && last && next.link !== 'and';
+    if (role === 'unknown') {
+      (follows ? last.unknown : next.qualities).push(text);
+    } else if (role === 'trait' || role === 'prefix') {
+      const owner = follows && role === 'trait' && !next.link ? last : next;
+      owner.qualities.push(text);
+      owner.cooked ||= role === 'trait';
+    } else if (isNoun({role})) {
+      groups.push({...next, role, text});
+      next = {qualities: [], unknown: []};
+    } else if (last && ['of', 'and'].includes(role)) {
+      next.link = role;
     }
   }
-  return {groups, loose: waiting};
+  return {groups, loose: next.qualities};
 };
 
-const spell = ({qualities, text}) => [...qualities, text].join(' ');
+const joined = (whole, part) => ({
+  role: 'food',
+  text: whole.text.endsWith(part.text)
+    ? whole.text
+    : `${singular(whole.text)} ${part.text}`,
+  qualities: [...part.qualities, ...whole.qualities],
+  unknown: [...whole.unknown, ...part.unknown],
+  cooked: whole.cooked || part.cooked,
+});
+
+/** Joins each cut to its animal and each sauce to its flavor, on whichever side that stands. */
+const withPartsJoined = (groups, headFirst) => {
+  const result = [];
+  for (let i = 0; i < groups.length; i++) {
+    const [before, group, after] = [lastOf(result), groups[i], groups[i + 1]];
+    const isPart = group.role === 'part';
+    const fitsBefore =
+      isPart &&
+      before &&
+      !group.link &&
+      (!headFirst || (before.role === 'food' && group.text !== 'sauce'));
+    const fitsAfter =
+      isPart &&
+      after &&
+      after.link !== 'and' &&
+      (after.role === 'food' || after.link || group.text === 'sauce');
+    if (
+      fitsAfter &&
+      (headFirst || after.link || (!fitsBefore && after.role === 'food'))
+    ) {
+      result.push({...joined(after, group), link: group.link});
+      i++;
+    } else if (fitsBefore) {
+      result.push({...joined(result.pop(), group), link: before.link});
+    } else {
+      result.push(group);
+    }
+  }
+  return result;
+};
+
+const spell = ({qualities, text, unknown}, inflect) =>
+  [...qualities, inflect(text), ...unknown].join(' ');
 
 const headOf = (groups, headFirst) => {
-  if (headFirst || groups[1]?.link === 'of') {
-    return groups[0];
+  const [first, second] = groups;
+  const last = lastOf(groups);
+  if (second?.link === 'of') {
+    return first;
+  }
+  if (headFirst) {
+    // Such menus borrow English order too: "salmon steak".
+    const borrowed =
+      first.role === 'food' &&
+      !first.cooked &&
+      last.role === 'dish' &&
+      !last.link;
+    return borrowed ? last : first;
   }
   const dish = lastOf(groups.filter(group => group.role === 'dish'));
-  return dish ?? (groups[1]?.link === 'and' ? groups[0] : lastOf(groups));
+  return dish ?? (second?.link === 'and' ? first : last);
 };
 
 /** Whether the other nouns go before the head ("onion soup") or after it ("steak with fries"). */
@@ -88,7 +125,8 @@ const formsCompound = (head, others, headFirst) => {
     return false;
   }
   if (head.role === 'dish') {
-    return true;
+    const standsApart = group => group.cooked || group.text.endsWith('sauce');
+    return !headFirst || others[0].link === 'of' || !others.some(standsApart);
   }
   if (others.some(group => group.link === 'and')) {
     return false;
@@ -97,18 +135,21 @@ const formsCompound = (head, others, headFirst) => {
 };
 
 const nounPhrase = (pieces, headFirst) => {
-  const {groups, loose} = nounGroups(pieces, headFirst);
-  if (!groups.length) {
+  const {groups: nouns, loose} = nounGroups(pieces, headFirst);
+  if (!nouns.length) {
     return loose.join(' ');
   }
+  const groups = withPartsJoined(nouns, headFirst);
   const head = headOf(groups, headFirst);
   const others = groups.filter(group => group !== head);
   if (others.length && !formsCompound(head, others, headFirst)) {
-    const rest = listOf(others.map(group => plural(spell(group))));
+    const rest = listOf(others.map(group => spell(group, plural)));
     const link = others[0].link === 'and' ? 'and' : 'with';
-    return [...loose, plural(spell(head)), link, rest].join(' ');
+    return [...loose, spell(head, plural), link, rest].join(' ');
   }
-  const modifiers = others.map(group => singular(spell(group)));
+  const modifiers = others.map(group =>
+    spell({...group, unknown: []}, singular),
+  );
   const areFoods =
     head.role === 'dish' && others.every(group => group.role === 'food');
   return [
@@ -116,6 +157,7 @@ const nounPhrase = (pieces, headFirst) => {
     ...head.qualities,
     ...(areFoods ? [listOf(modifiers)] : modifiers),
     plural(head.text),
+    ...groups.flatMap(group => group.unknown),
   ]
     .filter(Boolean)
     .join(' ');
@@ -139,8 +181,8 @@ const withNeighbours = pieces => {
   pieces.forEach((piece, i) => {
     const before = pieces[i - 1];
     if (piece.role === 'unit' && before?.role === 'count') {
-      const unit =
-        before.text === '1' ? singular(piece.text) : plural(piece.text);
+      const inflect = ['1', 'per'].includes(before.text) ? singular : plural;
+      const unit = inflect(piece.text);
       result.push({role: 'tail', text: `(${before.text} ${unit})`});
     } else if (piece.role === 'unit') {
       result.push({role: 'part', text: singular(piece.text)});
@@ -174,6 +216,7 @@ export const toEnglish = (linePieces, headFirst) => {
     .map(({link, text}) => `${link} ${text}`)
     .join(' ')
     .replace(/ ,/g, ',')
+    .replace(/\b([a-z]+) \1\b/g, '$1')
     .replace(/^(,|and\b)? /, '')
     .replace(/, (?=\(|with|in )/g, ' ')
     .replace(/(\bwith [^,()]+?) with\b/g, '$1 and');

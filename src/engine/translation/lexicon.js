@@ -1,13 +1,5 @@
 import {distance, fold, isOneSlipApart, keyRules} from './spelling.js';
 
-// Typing and recognisers lose accents but seldom invent them, so "bơ" is not "bò".
-const inventedAccents = (written, spelling) =>
-  written.length === spelling.length
-    ? [...written].filter(
-        (letter, i) => letter !== spelling[i] && letter !== fold(letter),
-      ).length
-    : 0;
-
 // One slip leaves either the first or the last two characters of a key as they were.
 const endsOf = key => [`${key.slice(0, 2)}-`, `-${key.slice(-2)}`];
 
@@ -32,13 +24,11 @@ export const createLexicon = reading => {
 
   /** Of the entries under a key, the one spelled most like the text; the first on a tie. */
   const closest = (key, written) => {
+    // Vietnamese without accents gets the commonest reading, not the one with the fewest accents.
+    const isBare = reading.tonal && fold(written) === written;
     let best = null;
     for (const [meaning, spelling = key] of entries[key]) {
-      // Text without accents gets the commonest reading, not the one with the fewest accents.
-      const gap =
-        fold(written) === written
-          ? distance(written, fold(spelling))
-          : distance(written, spelling) + inventedAccents(written, spelling);
+      const gap = distance(written, isBare ? fold(spelling) : spelling);
       if (!best || gap < best.gap) {
         best = {pieces: reading.meanings[meaning], spelling, gap};
       }
@@ -50,6 +40,7 @@ export const createLexicon = reading => {
     ...keyRules(reading),
     scripts: reading.scripts,
     headFirst: reading.headFirst,
+    compounds: reading.compounds,
     has: key => key in entries,
     closest,
     /** The one key that a single misread character leads to, if there is just one meaning. */

@@ -1,23 +1,28 @@
 import {boundedCache} from './boundedCache.js';
 import {detectLanguages, detectedName} from './detect.js';
+import {sum} from './evidence.js';
 import {openPack, translateLine} from './index.js';
 import {languageName, packOf} from './languages.js';
+import {isSpokenWith} from './regions.js';
 
 const REMEMBERED_LINES = 1000;
-// Less of a page than this is a brand name or a misread line, not a language on it.
+// Less of a page than this is a brand name or a misread line, unless the language is local.
 const MIN_SHARE = 0.15;
+const MIN_LOCAL_SHARE = 0.05;
 
 /** The page's languages, the one with the most text first. */
-const languagesByShare = lines => {
-  const sizes = new Map();
-  let total = 0;
-  for (const {language, size} of lines.filter(line => line.language)) {
-    sizes.set(language, (sizes.get(language) ?? 0) + size);
-    total += size;
-  }
-  return [...sizes.keys()]
-    .filter(language => sizes.get(language) >= total * MIN_SHARE)
-    .sort((a, b) => sizes.get(b) - sizes.get(a));
+const languagesByShare = (lines, currency) => {
+  const sizeOf = some => sum(some, line => line.size);
+  const shareOf = language =>
+    sizeOf(lines.filter(line => line.language === language)) / sizeOf(lines);
+  return [...new Set(lines.map(line => line.language))]
+    .filter(
+      language =>
+        language &&
+        shareOf(language) >=
+          (isSpokenWith(language, currency) ? MIN_LOCAL_SHARE : MIN_SHARE),
+    )
+    .sort((a, b) => shareOf(b) - shareOf(a));
 };
 
 /**
@@ -41,7 +46,7 @@ export const createPageTranslator = readPack => {
   const translate = async (texts, {currency, to}) => {
     const lines = detectLanguages(texts, currency);
     const own = packOf(to);
-    const onPage = languagesByShare(lines);
+    const onPage = languagesByShare(lines, currency);
     const foreign = onPage.filter(language => language !== own);
     const from = foreign[0] ?? onPage[0] ?? null;
     const untranslated = (status, missing = []) => ({
@@ -59,9 +64,7 @@ export const createPageTranslator = readPack => {
     }
 
     const needed = own === 'en' ? [from] : [from, own];
-    const useful = lines
-      .map(line => line.language)
-      .filter(language => language !== own && languageName(language));
+    const useful = foreign.filter(languageName);
     const loaded = new Map();
     for (const lang of new Set([...needed, ...useful])) {
       loaded.set(lang, await load(lang));

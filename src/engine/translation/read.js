@@ -4,27 +4,35 @@ import {wordsOf} from './spelling.js';
 import {partsOf} from './wording.js';
 
 const NOUNS = ['dish', 'food', 'part'];
-const CONTENT = [...NOUNS, 'trait', 'tail', 'unit'];
-// The weight of about four letters, two kana or two Chinese characters.
-const TELLING_WEIGHT = 1.6;
+const CONTENT = [...NOUNS, 'trait', 'prefix', 'tail', 'unit'];
+// The weight of three letters, two kana or a Korean syllable.
+const TELLING_WEIGHT = 1.2;
 
 const hasRole = (span, roles) =>
   span.pieces?.some(([role]) => roles.includes(role));
 const weightOf = spans => spans.reduce((sum, span) => sum + span.weight, 0);
+const isAlphabetic = ({script}) => ['latin', 'cyrillic'].includes(script);
 
-/** Most of the line must be known, or else a fair share that plainly names a food. */
+// Misread text is full of single characters that happen to be foods.
+const namesFood = span =>
+  span.text.length > 1 && span.weight >= TELLING_WEIGHT && hasRole(span, NOUNS);
+
+/** Nearly all of the line must be known, or else a fair share that plainly names a food. */
 const makesSense = spans => {
   const known = spans.filter(span => hasRole(span, CONTENT));
   const unknown = spans.filter(span => !span.pieces);
   const share = weightOf(known) / (weightOf(known) + weightOf(unknown));
-  const namesFood = known.some(
-    span => hasRole(span, NOUNS) && span.weight >= TELLING_WEIGHT,
-  );
-  return share > (namesFood ? 0.25 : 0.55);
+  if (!known.some(namesFood)) {
+    return share > (unknown.every(isAlphabetic) ? 0.55 : 0.7);
+  }
+  // Unknown words in an alphabet are mostly names, which the traveler can read.
+  return share > (unknown.every(isAlphabetic) ? 0.19 : 0.34);
 };
 
-const isStrayLetter = ({text, script}) =>
-  text.length === 1 && ['latin', 'cyrillic', 'hiragana'].includes(script);
+const isStray = span =>
+  isAlphabetic(span)
+    ? span.text.length < 3
+    : span.script === 'hiragana' && span.text.length < 2;
 
 const piecesOf = spans => {
   const pieces = [];
@@ -33,7 +41,7 @@ const piecesOf = spans => {
       pieces.push(
         ...span.pieces.map(([role, text, note]) => ({role, text, note})),
       );
-    } else if (!isStrayLetter(span)) {
+    } else if (!isStray(span)) {
       const last = pieces[pieces.length - 1];
       if (last?.role === 'unknown' && !spans[i - 1].pieces) {
         last.text += span.script === 'han' ? span.text : ` ${span.text}`;
@@ -48,14 +56,12 @@ const piecesOf = spans => {
 /** The line's pieces, or null when too little of it is known. */
 export const readLine = (line, lexicon) => {
   const allSpans = [];
-  const pieces = partsOf(line).flatMap(({words, count, and}) => {
-    if (words === undefined) {
-      return count
-        ? {role: 'count', text: count}
-        : {role: and ? 'and' : 'pause'};
+  const pieces = partsOf(line).flatMap(part => {
+    if (part.role) {
+      return part;
     }
     // Words in another script are the menu's own translation, readable below ours.
-    const own = wordsOf(words).filter(word =>
+    const own = wordsOf(part.words).filter(word =>
       lexicon.scripts.includes(word.script),
     );
     const spans = segment(own, lexicon);

@@ -2,7 +2,7 @@
 
 const BY_LANGUAGE = {
   ja: 'JPY',
-  zh: 'CNY TWD HKD MOP',
+  zh: 'CNY TWD HKD MOP SGD',
   vi: 'VND',
   id: 'IDR MYR BND',
   tr: 'TRY',
@@ -12,7 +12,9 @@ const BY_LANGUAGE = {
   it: 'EUR CHF',
   de: 'EUR CHF',
   pt: 'EUR BRL AOA CVE MZN',
-  en: 'USD GBP AUD NZD CAD SGD INR ZAR PHP HKD THB KRW JPY CNY TWD',
+  en: 'USD GBP AUD NZD CAD SGD INR ZAR PHP HKD MYR',
+  ko: 'KRW',
+  th: 'THB',
   sv: 'SEK',
   no: 'NOK',
   da: 'DKK',

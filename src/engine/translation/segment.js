@@ -1,8 +1,10 @@
 // Finds the cheapest way to cut a run of words into known terms and unknown rests.
 
+import {fold} from './spelling.js';
+
 // unknown: cost of an unexplained letter. sure: letters that make a term believable
 // inside an otherwise unknown word. slip: key length from which one misread letter is forgiven.
-const ALPHABET = {spaced: true, unknown: 0.4, sure: 5, slip: 6};
+const ALPHABET = {spaced: true, unknown: 0.4, sure: 4, slip: 5};
 const SCRIPTS = {
   latin: ALPHABET,
   cyrillic: ALPHABET,
@@ -22,6 +24,10 @@ const MAX_TERM_LETTERS = 24;
 // Breaks ties toward a long first term: 牛肉 + 丝, not 牛 + 肉丝.
 const LATE_CUT = 0.0001;
 
+/** A word may be a stem as it stands, as "Preiselbeer" is before "marmelade". */
+const keyOf = (plain, lexicon) =>
+  [plain, lexicon.stem(plain)].find(lexicon.has);
+
 const layOut = (words, lexicon) => {
   const line = {plain: '', written: '', wordAt: [], words: []};
   for (const {text, script} of words) {
@@ -32,7 +38,10 @@ const layOut = (words, lexicon) => {
       script,
       start,
       end: start + plain.length,
+      key: keyOf(plain, lexicon),
       stem: lexicon.stem(plain),
+      // Where words do not form compounds, a term inside an unknown one is always chance.
+      ...(SCRIPTS[script].spaced && !lexicon.compounds && {sure: Infinity}),
       written: script === 'han' ? plain : text.replace(/İ/g, 'i').toLowerCase(),
     };
     line.plain += plain;
@@ -45,36 +54,57 @@ const layOut = (words, lexicon) => {
 
 const termCost = ({gap}) => TERM + Math.min(gap, 2) * 0.15;
 
-/** Terms of whole words, whatever their endings, and the parts of compounds. */
-const spacedTerms = (line, start, lexicon, offer) => {
+/** Terms of whole words, whatever their endings. */
+const wordTerms = (line, start, lexicon, offer) => {
   const word = line.wordAt[start];
-  const first = line.words.indexOf(word);
-  let key = '';
-  let written = '';
-  const following =
-    start === word.start ? line.words.slice(first, first + MAX_TERM_WORDS) : [];
-  following.forEach((last, extraWords) => {
+  if (start > word.start) {
+    return;
+  }
+  for (const key of new Set([word.stem, word.key])) {
+    if (key && lexicon.has(key)) {
+      const term = lexicon.closest(key, word.written);
+      // A very short word is not what is left of a longer one: "pur" is no purée.
+      if (word.written.length > 3 || term.spelling.length <= 3) {
+        offer(word.end, term, termCost(term));
+      }
+    }
+  }
+  let {stem: key, written} = word;
+  const next = line.words.indexOf(word) + 1;
+  line.words.slice(next, next + MAX_TERM_WORDS - 1).forEach((last, i) => {
     key += last.stem;
-    written += extraWords ? ` ${last.written}` : last.written;
+    written += ` ${last.written}`;
     if (lexicon.has(key)) {
       const term = lexicon.closest(key, written);
-      const joined = term.spelling.split(' ').length <= extraWords;
-      if (!joined || key.length >= word.slip) {
+      const joined = term.spelling.split(' ').length < i + 2;
+      if (!joined || key.length > word.slip) {
         offer(last.end, term, termCost(term) + (joined ? JOINED_WORDS : 0));
       }
     }
   });
-  if (lexicon.has(word.stem)) {
-    return;
-  }
-  const limit = Math.min(word.end, start + MAX_TERM_LETTERS);
+};
+
+/** The parts of a compound, or of words whose spaces were lost. */
+const partTerms = (line, start, lexicon, offer) => {
+  const word = line.wordAt[start];
+  const limit = word.key ? start : Math.min(word.end, start + MAX_TERM_LETTERS);
   for (let end = start + 2; end <= limit; end++) {
-    const part = lexicon.stem(line.plain.slice(start, end));
-    if (lexicon.has(part)) {
-      const term = lexicon.closest(part, line.written.slice(start, end));
-      const letters = Math.min(end - start, term.spelling.length);
-      const shortness = Math.max(0, 4 - letters) ** 2 * CUT_WORD;
-      offer(end, term, termCost(term) + CUT_WORD + shortness);
+    const plain = line.plain.slice(start, end);
+    const key = keyOf(plain, lexicon);
+    const term = key && lexicon.closest(key, line.written.slice(start, end));
+    const spelling = term && fold(term.spelling).replace(/ /g, '');
+    if (term && (lexicon.compounds || spelling === plain)) {
+      const shortness = Math.max(
+        0,
+        4 - Math.min(plain.length, spelling.length),
+      );
+      // An ending costs as much as an unknown letter, or it would eat into the next part.
+      const ending = Math.max(0, plain.length - spelling.length) * word.unknown;
+      offer(
+        end,
+        term,
+        termCost(term) + ending + CUT_WORD * (1 + shortness ** 2),
+      );
     }
   }
 };
@@ -99,7 +129,7 @@ const misreadTerm = (line, start, lexicon, offer) => {
   const key =
     start === word.start &&
     word.stem.length >= word.slip &&
-    !lexicon.has(word.stem) &&
+    !word.key &&
     lexicon.nearKey(word.stem);
   if (key) {
     offer(word.end, lexicon.closest(key, word.written), TERM + SLIP);
@@ -140,8 +170,10 @@ const cheapestPath = (line, lexicon) => {
           keep({before, start, end, pieces, cost: total});
         }
       };
-      (word.spaced ? spacedTerms : unspacedTerms)(line, start, lexicon, offer);
-      misreadTerm(line, start, lexicon, offer);
+      const finders = word.spaced ? [wordTerms, partTerms] : [unspacedTerms];
+      for (const find of [...finders, misreadTerm]) {
+        find(line, start, lexicon, offer);
+      }
     }
   }
   const path = [];

@@ -17,21 +17,19 @@ const MISREAD_KANA = new RegExp(
   `[力夕卜工才](?=${KATAKANA})|(?<=${KATAKANA})(?:[力夕卜工]|[口二八千](?=${KATAKANA}))`,
   'g',
 );
-const MISREAD_LONG_VOWEL = /(?<=[ァ-ヺ])[-一―—−](?![\d人本品個杯皿枚口])/g;
+const MISREAD_LONG_VOWEL = /(?<=[ァ-ヺ])(?:[-―—−](?!\d)|一(?![一-鿿]))/g;
+const MISREAD_LETTER = /(?<=[a-z]{2})[01](?=[a-z])|(?<![\d.,])0(?=[a-z]{3})/gi;
 const LIGATURES = {ß: 'ss', œ: 'oe', Œ: 'Oe', æ: 'ae', Æ: 'Ae'};
 
-/** Evens out width, ligatures and characters that a recogniser takes for their twins. */
+/** Evens out width, ligatures, lost spaces and characters that a recogniser takes for their twins. */
 export const tidy = text =>
   text
     .normalize('NFKC')
     .replace(/[ßœŒæÆ]/g, ligature => LIGATURES[ligature])
     .replace(MISREAD_KANA, twin => KANA_TWINS[twin])
     .replace(MISREAD_LONG_VOWEL, 'ー')
-    .replace(
-      /(?<=[a-zA-Z]{2})0(?=[a-zA-Z])|(?<=[a-zA-Z])0(?=[a-zA-Z]{2})/g,
-      'o',
-    )
-    .replace(/(?<=[a-zA-Z]{2})1(?=[a-zA-Z]{2})/g, 'l');
+    .replace(MISREAD_LETTER, digit => (digit === '0' ? 'o' : 'l'))
+    .replace(/(?<=[a-zà-ÿ]{2})(?=[A-Z][a-z]{2})/g, ' ');
 
 const LETTERS = {
   latin: 'a-zA-ZÀ-ÖØ-öø-ɏḀ-ỿ',
@@ -105,39 +103,64 @@ export const keyRules = ({endings, variants}) => {
   };
 };
 
-/** Edit distance, in which a changed accent counts half. */
-export const distance = (a, b) => {
-  if (a === b) {
+const MARK = /[\u0300-\u036f\u3099\u309a]/;
+// Typing and recognisers lose accents more often than they invent them.
+const LOST_MARK = 0.2;
+const ADDED_MARK = 0.6;
+
+/** The edit distance from a glossary's spelling to what was written. */
+export const distance = (written, spelling) => {
+  if (written === spelling) {
     return 0;
   }
-  const [plainA, plainB] = [fold(a), fold(b)];
-  let above = Array.from({length: b.length + 1}, (_, j) => j);
-  for (let i = 0; i < a.length; i++) {
-    const row = [i + 1];
+  const [a, b] = [written.normalize('NFD'), spelling.normalize('NFD')];
+  const lost = Array.from(b, letter => (MARK.test(letter) ? LOST_MARK : 1));
+  let above = [0];
+  lost.forEach((cost, j) => above.push(above[j] + cost));
+  for (const letter of a) {
+    const added = MARK.test(letter) ? ADDED_MARK : 1;
+    const row = [above[0] + added];
     for (let j = 0; j < b.length; j++) {
-      const change = plainA[i] === plainB[j] ? 0.5 : 1;
-      row.push(
-        Math.min(
-          above[j] + (a[i] === b[j] ? 0 : change),
-          above[j + 1] + 1,
-          row[j] + 1,
-        ),
-      );
+      const changed = above[j] + (letter === b[j] ? 0 : 1);
+      row.push(Math.min(changed, above[j + 1] + added, row[j] + lost[j]));
     }
     above = row;
   }
   return above[b.length];
 };
 
-/** Whether one added, lost or changed character turns a into b. */
+const LOOK_ALIKES = [
+  'ilt',
+  'oaec',
+  'uvy',
+  'nhr',
+  'bh',
+  'gq',
+  'ипн',
+  'шщц',
+  'оеса',
+  'ьъ',
+];
+const SAFE_LENGTH = 8;
+
+/**
+ * Whether one added, lost or changed character turns a into b. Short words of an alphabet lie
+ * close together, so in them a letter may only be doubled or change into one of its shape.
+ */
 export const isOneSlipApart = (a, b) => {
-  if (Math.abs(a.length - b.length) > 1) {
+  const [short, long] = a.length < b.length ? [a, b] : [b, a];
+  let at = 0;
+  while (at < short.length && short[at] === long[at]) {
+    at++;
+  }
+  const changed = short.length === long.length;
+  if (long.slice(at + 1) !== short.slice(changed ? at + 1 : at)) {
     return false;
   }
-  let same = 0;
-  while (same < a.length && a[same] === b[same]) {
-    same++;
+  if (long.length >= SAFE_LENGTH || !/^[a-zа-я]/.test(a)) {
+    return true;
   }
-  const tail = Math.max(a.length, b.length) - same - 1;
-  return tail <= 0 || a.slice(-tail) === b.slice(-tail);
+  return changed
+    ? LOOK_ALIKES.some(set => set.includes(short[at]) && set.includes(long[at]))
+    : long[at] === long[at - 1];
 };

@@ -14,7 +14,7 @@ const UNSPACED_MARKS = '[万千]?[円元圓圆块塊]|[만천]?원|บาท|ก
 const NUMBER = new RegExp(
   `(?:(?<![a-zà-ÿа-я])(?:${MONEY_WORDS}|no|nr|[a-z]{0,2}\\$)\\.? ?)?` +
     `\\d+(?:[.,'/]\\d+)*` +
-    `(?: ?(?:(?:${MONEY_WORDS}|${MEASURES})${NOT_LETTER}(?!')|${UNSPACED_MARKS}))?`,
+    `(?: ?(?:(?:${MONEY_WORDS}|${MEASURES})${NOT_LETTER}(?!')|${UNSPACED_MARKS}))?(?: ?/(?! ?\\d))?`,
   'gi',
 );
 // Dish codes and allergen marks, such as "A12" and "(a, c, g)".
@@ -22,22 +22,32 @@ const CODES = /\b[A-Z]{1,2}\d{1,3}\b|\((?:[a-z\d]{1,2}[, ]+)*[a-z\d]\)/gi;
 const PAUSE = /\s[-–—]\s|\.{2,}|[,;:/|()[\]{}<>、。【】「」『』〈〉《》•\n]/;
 const COUNT = /^\d{1,2}$/;
 
-/** The line as a list of {words: string}, {count: string}, {and: true} and {pause: true}. */
+// Stands for the slash of "68/斤" while the line is cut up.
+const PER = '\u0001';
+
+const partOf = text => {
+  if (COUNT.test(text) || text === PER) {
+    return {role: 'count', text: text.replace(PER, 'per')};
+  }
+  return /^[&+]$/.test(text) ? {role: 'and'} : {words: text};
+};
+
+/** The line as runs of {words} between pieces of role "count", "and" and "pause". */
 export const partsOf = line => {
   if (line.length > MAX_LINE_LENGTH) {
     return [];
   }
   return tidy(toWesternDigits(line))
     .replace(CODES, ',')
-    .replace(NUMBER, number => (COUNT.test(number) ? ` ${number} ` : ','))
+    .replace(NUMBER, number => {
+      if (number.endsWith('/')) {
+        return `,${PER}`;
+      }
+      return COUNT.test(number) ? ` ${number} ` : ',';
+    })
     .split(PAUSE)
     .flatMap(clause => [
-      ...clause.split(/(\d+|[&+])/).map(part => {
-        if (COUNT.test(part)) {
-          return {count: part};
-        }
-        return /^[&+]$/.test(part) ? {and: true} : {words: part};
-      }),
-      {pause: true},
+      ...clause.split(new RegExp(`(\\d+|[&+${PER}])`)).map(partOf),
+      {role: 'pause'},
     ]);
 };

@@ -46,6 +46,7 @@ const downloadedPacks = address => ({
       const {statusCode} = await downloadFile({
         fromUrl: `${address.replace(/\/$/, '')}/${pack.file}`,
         toFile: partial,
+        cacheable: false,
       }).promise;
       if (statusCode !== 200) {
         throw new Error(`The server answered ${statusCode} for ${pack.file}.`);

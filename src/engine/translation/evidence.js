@@ -1,0 +1,105 @@
+// What one line says about its language. It needs no pack, only the clues that ship in the app.
+import {boundedCache} from './boundedCache.js';
+import {clueOf} from './clue.js';
+import clues from './generated/clues.js';
+import {OTHER_SCRIPTS} from './regions.js';
+import {wordsOf} from './spelling.js';
+import {partsOf} from './wording.js';
+
+const FAMILIES = {hiragana: 'han', katakana: 'han', hangul: 'ko', thai: 'th'};
+// Sizes are counted in letters of an alphabet; these scripts say more with each character.
+const DENSITY = {han: 2.5, ko: 2.5};
+const JAPANESE_FORMS = /[焼丼鶏円込畑鰤揚麺]/g;
+// A long word is no surer sign than one of this length.
+const MAX_WORD_SIZE = 8;
+const OWN_LETTER_BONUS = 2;
+// Beside another script, Latin words are usually the menu's own translation.
+const MAX_LATIN_WEIGHT = 4;
+
+export const sum = (list, valueOf) =>
+  list.reduce((total, item) => total + valueOf(item), 0);
+
+export const maxBy = (list, valueOf) =>
+  list.reduce((best, item) => (valueOf(item) > valueOf(best) ? item : best));
+
+const familyOf = word => FAMILIES[word.script] ?? word.script;
+const sizeOf = word =>
+  clues.alphabets[word.script]
+    ? Math.min(word.text.length, MAX_WORD_SIZE)
+    : word.text.length * (DENSITY[familyOf(word)] ?? 1);
+
+const familiarity = (clue, known) => {
+  if (known.includes(` ${clue} `)) {
+    // Misread text is full of short words that exist in some language.
+    return clue.length > 2 ? 1 : 0.5;
+  }
+  if (clue.length > 4 && known.includes(` ${clue.slice(0, -1)}`)) {
+    return 0.5;
+  }
+  return clue.length > 5 && known.includes(` ${clue.slice(0, 4)} `) ? 0.3 : 0;
+};
+
+const recentWords = boundedCache(4000);
+
+/** A word's score in each language of its alphabet. */
+const scoresOf = word =>
+  recentWords(word.text, () => {
+    const clue = clueOf(word.text);
+    const spelling = [...word.text.toLowerCase()];
+    return clues.alphabets[word.script].map(({known, letters = ''}) => {
+      const marked = spelling.some(letter => letters.includes(letter));
+      return (
+        sizeOf(word) * familiarity(clue, known) +
+        (marked ? OWN_LETTER_BONUS : 0)
+      );
+    });
+  });
+
+const sizesByFamily = (wording, words) => {
+  const sizes = new Map();
+  for (const word of words) {
+    sizes.set(familyOf(word), (sizes.get(familyOf(word)) ?? 0) + sizeOf(word));
+  }
+  for (const [language, pattern] of Object.entries(OTHER_SCRIPTS)) {
+    const letters = wording.match(pattern);
+    if (letters) {
+      sizes.set(language, letters.join('').length);
+    }
+  }
+  return sizes;
+};
+
+/**
+ * A line's main `family` of scripts and its `size`. An alphabet adds `scores` per language;
+ * Chinese characters add how much is `familiar` from menus and how much is `japanese`.
+ */
+export const evidenceOf = text => {
+  const wording = partsOf(text)
+    .map(part => part.words ?? '')
+    .join(' ');
+  const allWords = wordsOf(wording);
+  const sizes = sizesByFamily(wording, allWords);
+  if (!sizes.size) {
+    return {size: 0};
+  }
+  const [family, size] = maxBy([...sizes], ([one, letters]) =>
+    one === 'latin' ? Math.min(letters, MAX_LATIN_WEIGHT) : letters,
+  );
+  const words = allWords.filter(word => familyOf(word) === family);
+  if (clues.alphabets[family]) {
+    const perWord = words.map(scoresOf);
+    const scores = perWord[0].map((_, i) => sum(perWord, word => word[i]));
+    return {family, size, scores};
+  }
+  const kana = words.filter(
+    word => word.script !== 'han' && word.text.length > 1,
+  );
+  const familiar = words.filter(word => clues.han.includes(word.text));
+  const japaneseForms = wording.match(JAPANESE_FORMS)?.length ?? 0;
+  return {
+    family,
+    size,
+    familiar: sum([...kana, ...familiar], sizeOf),
+    japanese: sum(kana, sizeOf) + japaneseForms * DENSITY.han,
+  };
+};
