@@ -84,6 +84,16 @@ describe('plain numbers', () => {
       [60, 150, 70, 30, 15, 40],
     ],
     [
+      'dish numbers by section',
+      'EUR',
+      `
+      7.8 Salmon roll       € 8,00
+      7.9 Tuna roll         € 9,00
+      7.10 Eel roll        € 10,00
+      7.11 Crab roll        € 9,50`,
+      [8, 9, 10, 9.5],
+    ],
+    [
       'whole prices among ones with cents',
       'USD',
       `
@@ -165,6 +175,15 @@ describe('a receipt', () => {
 
   test('gives no amount where a price ran into its count', () => {
     expect(amountsOf('¥1502個 ¥300', 'JPY')).toEqual([300]);
+  });
+});
+
+test('a signed price that lost its point in a column of cents is a marked guess', () => {
+  expect(
+    itemsOf('Pasta 12.50€\nPizza 1450€\nSalad 9.90€\nSteak 18.00€', 'EUR')[1],
+  ).toMatchObject({
+    amount: 14.5,
+    guess: {reason: 'cents', alternative: 1450},
   });
 });
 

@@ -4,7 +4,8 @@ import {indexByRow, ratio} from './layout.js';
 const ROW_REACH = 9;
 const EDGE_TOLERANCE = 0.7;
 
-const isInsideLine = ({form, closes}) => form === 'plain' && !closes;
+const isInsideLine = ({form, closes, start}) =>
+  !closes && (form === 'plain' || (form === 'money' && start === 0));
 
 const isAligned = (a, b) => {
   const rows = Math.abs(a.middle - b.middle);

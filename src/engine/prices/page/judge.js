@@ -1,8 +1,8 @@
 // Decides which numbers are prices. A sign or cents nearly settle it.
 import {textBefore} from '../notation/lineText.js';
-import {ratio} from './layout.js';
-import {isWritten, middleOf} from './pageStyle.js';
-import {lostItsPoint, plainPriceTest} from './plainNumbers.js';
+import {mended} from './misreadings.js';
+import {isWritten} from './pageStyle.js';
+import {plainPriceTest} from './plainNumbers.js';
 
 const LEAST_FOREIGN_SIGN_CONFIDENCE = 0.7;
 // Cents or thousands marks vouch for a number well above what a plain one may be.
@@ -37,17 +37,6 @@ const quantitiesAmong = candidates =>
     return isQuantity(first, second) ? first : [];
   });
 
-// One £ in a column of lira prices of its own size is a misread ₺.
-const hasMisreadSign = (price, currency) => {
-  const rows = price.column.slice(Math.max(0, price.row - 4), price.row + 5);
-  const local = rows.filter(other => other.currency === currency);
-  return (
-    price.sign.end - price.sign.start === 1 &&
-    local.length >= 3 * (rows.length - local.length) &&
-    ratio(price.amount, middleOf(local)) < 3
-  );
-};
-
 export const choosePrices = (candidates, page) => {
   const {currency, dearest} = page.habits;
   const quantities = new Set(page.isReceipt ? quantitiesAmong(candidates) : []);
@@ -62,24 +51,14 @@ export const choosePrices = (candidates, page) => {
         ? !price.counted &&
           !quantities.has(price) &&
           !(page.tillPrintsCents && price.dashed && price.decimals === 0)
-        : !isBottleSize(price)),
+        : !isBottleSize(price) && !price.numbering),
     // A till may print the price of one to more decimals: 1 X 36.0000.
     precise: price =>
       Boolean(price.unit) ||
       /(?:\d ?[x×]|@) ?$/i.test(textBefore(price.text, price.start)),
     plain: plainPriceTest(page),
   };
-  return candidates.flatMap(price => {
-    if (lostItsPoint(price, page)) {
-      return {
-        ...price,
-        amount: price.amount / 100,
-        guess: {reason: 'cents', alternative: price.amount},
-      };
-    }
-    if (price.currency !== currency && hasMisreadSign(price, currency)) {
-      return {...price, currency, sign: null};
-    }
-    return tests[price.form](price) ? price : [];
-  });
+  return candidates.flatMap(
+    price => mended(price, page) ?? (tests[price.form](price) ? price : []),
+  );
 };

@@ -53,7 +53,7 @@ const describeColumn = column => {
   };
 };
 
-const standsOut = (price, page) =>
+export const standsOut = (price, page) =>
   price.alone &&
   price.confidence >= LEAST_LONE_CONFIDENCE &&
   price.cell.size >= 0.6 * page.tallest &&
@@ -89,7 +89,8 @@ const joinsPlainColumn = (price, column, page) => {
     !column.holdsOtherNumbers &&
     fits &&
     // Where two columns of dishes were read as one line, the first column's prices do not end it.
-    (price.closes || (!column.closes && price.labelled && column.plain >= 4)) &&
+    (price.closes ||
+      (!column.closes && price.hasOwnWords && column.plain >= 4)) &&
     (page.isWrittenOut && !price.sign
       ? column.isLabelled && column.plain >= 4 && !page.isReceipt
       : (column.isLabelled || column.isAlone) && column.plain >= needed)
@@ -160,16 +161,6 @@ const standsByItself = (price, column, page) => {
   return isInList || isUnderPicture || isAllThereIs || isOnTag;
 };
 
-/** A point is small, and lights and seven-segment displays lose it: 2667 beside 24.38. */
-export const lostItsPoint = (price, page) =>
-  price.form === 'plain' &&
-  price.decimals === 0 &&
-  price.amount >= 100 &&
-  page.habits.digits === 2 &&
-  page.written < 4 &&
-  ratio(price.amount / 100, page.centsMiddle) < NEIGHBOUR_SPREAD &&
-  standsOut(price, page);
-
 /** Gives the test for the plain numbers of a page. */
 export const plainPriceTest = page => {
   const columnOf = lazily(describeColumn);
@@ -195,7 +186,7 @@ export const plainPriceTest = page => {
       return isAmongPrices(price, column, page);
     }
     const isMarked =
-      price.vouched ||
+      (price.vouched && !price.lettered) ||
       (price.closes && (price.priced || price.sign) && !precedesPrice(price));
     const isInColumn =
       column.written >= 2 && column.written >= column.plain

@@ -77,11 +77,15 @@ const isCaptioned = ({cell, frame}, texts) =>
           2 * cell.size,
     );
 
+// 12 follows 11, and 7.10 follows 7.9.
+const lastCount = ({numeral, decimals, printed}) =>
+  decimals ? Number(numeral.slice(-decimals)) : printed;
+
 // Dish numbers count up and stand before the names. A few prices may count up by chance.
 const numbersDishes = column => {
   const steps = column
     .slice(1)
-    .filter((price, i) => price.printed - column[i].printed === 1);
+    .filter((price, i) => lastCount(price) - lastCount(column[i]) === 1);
   const leading = column.filter(
     price => price.leadsWords || !price.labelled || !price.closes,
   );
@@ -102,15 +106,14 @@ export const describeSurroundings = (candidates, texts) => {
   const unsigned = candidates.filter(({form}) => form !== 'signed');
   for (const price of unsigned) {
     price.counted = isCounted(price.column);
-
     if (price.form === 'plain') {
-      const hasOwnWords = WORDS.test(price.text.text.slice(0, price.start));
+      price.hasOwnWords = WORDS.test(price.text.text.slice(0, price.start));
       const left =
-        !hasOwnWords &&
+        !price.hasOwnWords &&
         price.frame
           .before(price.cell)
           .find(({index}) => holdsWords(texts[index]));
-      price.labelled = hasOwnWords || Boolean(left);
+      price.labelled = price.hasOwnWords || Boolean(left);
       price.leadsWords = price.frame
         .after(price.cell)
         .some(({index}) => holdsWords(texts[index]));
@@ -120,10 +123,7 @@ export const describeSurroundings = (candidates, texts) => {
     }
   }
   const isNumbering = lazily(numbersDishes);
-  unsigned.forEach(
-    price =>
-      (price.numbering = price.form === 'plain' && isNumbering(price.column)),
-  );
+  unsigned.forEach(price => (price.numbering = isNumbering(price.column)));
   const near = indexByRow(candidates.filter(({numbering}) => !numbering));
   unsigned.forEach(price => (price.nextInRow = nextInRow(price, near, texts)));
 };
