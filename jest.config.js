@@ -21,6 +21,9 @@ module.exports = {
       transform: {
         '\\.m?js$': ['babel-jest', {plugins: ['transform-import-meta']}],
       },
+      transformIgnorePatterns: [
+        'node_modules/(?!(fontkit|brotli|dfa|restructure|unicode-(properties|trie))/)',
+      ],
     },
     {
       displayName: 'app',

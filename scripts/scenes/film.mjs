@@ -91,3 +91,18 @@ export const handHeld = index => {
   const shake = () => 6 * next() - 3;
   return {x: shake(), y: shake(), noise: 3, seed: index};
 };
+
+/** Where a pose takes a point of the frame at rest. */
+export const placeAt = (
+  point,
+  {x = 0, y = 0, zoom = 1, degrees = 0},
+  {width, height},
+) => {
+  const cos = zoom * Math.cos((degrees * Math.PI) / 180);
+  const sin = zoom * Math.sin((degrees * Math.PI) / 180);
+  const [right, down] = [point[0] - width / 2, point[1] - height / 2];
+  return [
+    width / 2 + x + right * cos - down * sin,
+    height / 2 + y + right * sin + down * cos,
+  ];
+};

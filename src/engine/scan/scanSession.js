@@ -13,7 +13,7 @@ const failure = cause =>
  */
 export const createScanSession = openOcr => {
   let opening = null;
-  let liveReader = null;
+  let live = {};
   let lastJob = Promise.resolve();
 
   const open = () => {
@@ -44,13 +44,16 @@ export const createScanSession = openOcr => {
     prepare: () => inTurn(() => {}),
     readPhoto: (frame, {currency, premium}, onPrices) =>
       inTurn(ocr => readPhoto(ocr, frame, {currency, premium, onPrices})),
-    readFrame: (frame, options) =>
-      inTurn(ocr => {
-        liveReader ??= createLiveReader(ocr);
-        return liveReader(frame, options);
-      }),
+    readFrame(frame, options) {
+      // A frame that is still waiting its turn at a reset belongs to the old view.
+      const own = live;
+      return inTurn(ocr => {
+        own.read ??= createLiveReader(ocr);
+        return own.read(frame, options);
+      });
+    },
     resetLive: () => {
-      liveReader = null;
+      live = {};
     },
   };
 };

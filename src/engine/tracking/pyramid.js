@@ -1,7 +1,8 @@
 // A pyramid is a frame's brightness at full size and at each half of the last: a list of
 // {width, height, data}, made by scripts/models/pyramidGraph.mjs.
 
-export const PYRAMID_LEVELS = 6;
+export const PYRAMID_LEVELS = 5;
+export const COARSEST = PYRAMID_LEVELS - 1;
 
 /**
  * The brightness at a grid of points, row by row. The grid starts at `origin` and goes on by the

@@ -1,0 +1,108 @@
+// A track is one line of text, followed from frame to frame.
+import {lengthOf, thicknessOf} from '../ocr/quads.js';
+import {NO_VOTES, figuresOf, readAlike, withVote} from './ballot.js';
+import {takePatch} from './patch.js';
+import {coverOf, visibleStretch} from './places.js';
+
+// For how many frames after it was last recognised a line keeps its chip.
+const GRACE = {changed: 1, unclear: 2};
+// A blur that lasts longer is as good as the picture will get.
+const PASSING_BLUR = 6;
+// In thicknesses of the line. The margin shows a digit that is added to a price.
+const PATCH_MARGIN = 0.5;
+const WORDS_PATCH = 4;
+const EDGE_INSET = 0.3;
+
+export const createTrack = (id, quad, replaces) => ({
+  id,
+  quad,
+  // The tracks that stay on show in its place until it has been read.
+  replaces,
+  ballot: NO_VOTES,
+  line: null,
+  // The same line with its words read for translation.
+  words: null,
+  // The stretch of it that was inside the frame when it was read.
+  readable: null,
+  // The stretches that hold a price or a part of one.
+  priced: [],
+  patch: null,
+  verdict: 'same',
+  // Frame numbers.
+  readAt: 0,
+  checkedAt: 0,
+  recognisedAt: 0,
+  sharpAt: 0,
+});
+
+export const isPriced = track => track.priced.length > 0;
+
+export const isDoubted = ({verdict}) => verdict in GRACE;
+
+export const isLost = (track, now) =>
+  isDoubted(track) && now - track.recognisedAt > GRACE[track.verdict];
+
+export const isInBlur = (track, now) =>
+  track.verdict === 'unclear'
+    ? !isLost(track, now)
+    : track.verdict === 'blurred' && now - track.sharpAt <= PASSING_BLUR;
+
+export const isCutOff = ({readable}) => readable.start > 0 || readable.end < 1;
+
+export const haveSameExtent = (a, b) =>
+  Math.min(coverOf(a, b), coverOf(b, a)) > 0.7;
+
+/** Counts a reading of the track in frame `now`. */
+export const addReading = (track, line, frame, now) => {
+  const [before] = track.replaces;
+  const carriesOn =
+    track.replaces.length === 1 &&
+    haveSameExtent(before.quad, track.quad) &&
+    (!isDoubted(before) || readAlike(before.line, line));
+  if (carriesOn) {
+    track.id = before.id;
+    track.ballot = isDoubted(before)
+      ? withVote(NO_VOTES, before.line)
+      : before.ballot;
+    track.words = isDoubted(before) ? null : before.words;
+  }
+  const ballot = withVote(track.ballot, line);
+  if (track.line && !readAlike(track.line, ballot.leader.line)) {
+    track.words = null;
+  }
+  // Reading finds the direction of a line, and with it the order of the corners.
+  if (!track.line || ballot.leader.line === line) {
+    track.quad = line.quad;
+    track.readable = visibleStretch(line.quad, frame);
+  }
+  Object.assign(track, {
+    ballot,
+    line: ballot.leader.line,
+    replaces: [],
+    verdict: 'same',
+    readAt: now,
+    checkedAt: now,
+    recognisedAt: now,
+    sharpAt: now,
+  });
+};
+
+/** Keeps a picture of the line's prices, else of its figures, else of its middle. */
+export const renewPatch = (track, pyramid) => {
+  const unit = thicknessOf(track.quad) / lengthOf(track.quad);
+  const parts = isPriced(track) ? track.priced : figuresOf(track.line);
+  const wanted = parts.length
+    ? {
+        start: Math.min(...parts.map(({start}) => start)) - PATCH_MARGIN * unit,
+        end: Math.max(...parts.map(({end}) => end)) + PATCH_MARGIN * unit,
+      }
+    : {
+        start: Math.max(0, 0.5 - (WORDS_PATCH * unit) / 2),
+        end: Math.min(1, 0.5 + (WORDS_PATCH * unit) / 2),
+      };
+  const visible = visibleStretch(track.quad, pyramid[0]);
+  const start = Math.max(wanted.start, visible.start + EDGE_INSET * unit);
+  const end = Math.min(wanted.end, visible.end - EDGE_INSET * unit);
+  const isWorthIt = track.line.text.trim() && end - start > EDGE_INSET * unit;
+  track.patch = isWorthIt ? takePatch(track.quad, {start, end}, pyramid) : null;
+};
