@@ -1,3 +1,4 @@
+import {singular} from '../../src/engine/translation/inflect.js';
 import {
   keyRules,
   tidy,
@@ -62,7 +63,7 @@ export const buildWriting = ({settings, entries}, convert = text => text) => {
   const terms = new Map();
   for (const {forms, pieces} of entries) {
     const [[role, english, note], ...more] = pieces;
-    const term = english?.replace(/\(e?s\)/, '').toLowerCase();
+    const term = english && singular(english).toLowerCase();
     const isTerm =
       term && !note && !more.length && !['tail', 'after'].includes(role);
     if (isTerm && forms.length && !terms.has(term)) {

@@ -1,13 +1,16 @@
 // The little that the app must know of each language to offer the right pack.
-import {clueOf} from '../../src/engine/translation/clue.js';
+import {clueOf, pairCluesOf} from '../../src/engine/translation/clue.js';
 import {OTHER_SCRIPTS} from '../../src/engine/translation/regions.js';
 import {tidy, wordsOf} from '../../src/engine/translation/spelling.js';
 import {toTraditional} from './chinese.mjs';
 import {readWordList} from './glossary.mjs';
 
 const knownOf = forms => {
-  const starts = wordsOf(tidy(forms.join(' '))).map(word => clueOf(word.text));
-  return ` ${[...new Set(starts)].sort().join(' ')} `;
+  const clues = forms.flatMap(form => {
+    const words = wordsOf(tidy(form));
+    return [...words.map(word => clueOf(word.text)), ...pairCluesOf(words)];
+  });
+  return ` ${[...new Set(clues)].sort().join(' ')} `;
 };
 
 const formsOf = entries => entries.flatMap(entry => entry.forms);

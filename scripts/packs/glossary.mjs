@@ -1,5 +1,6 @@
 // Reads the text files under glossary/. Their format is in docs/translation.md.
 import {readFileSync, readdirSync} from 'node:fs';
+import {singular} from '../../src/engine/translation/inflect.js';
 import {fromRoot} from '../lib/files.mjs';
 
 export const COLUMNS = 'en ja zh ko th vi id es fr it de pt tr ru'.split(' ');
@@ -37,7 +38,7 @@ export const readConcepts = () =>
           COLUMNS.map((lang, i) => [lang, cells[i]]),
         );
         const [english] = forms.en;
-        forms.en = forms.en.map(form => form.replace(/\(e?s\)/, ''));
+        forms.en = forms.en.map(singular);
         return {
           role,
           english,

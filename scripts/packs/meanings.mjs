@@ -3,6 +3,8 @@ import {englishTerms} from '../../src/engine/translation/terms.js';
 
 const MARKED = /^\[(\w+)\] ?(.*)$/;
 const NAMED = /^([^:]+): (.+)$/;
+// These stay with their noun: "chicken green curry", not "green chicken curry".
+const NAMES_A_KIND = /^(?:red|green|white|black|yellow|thin|thick|[A-Z].*)$/;
 const LOOKS_LIKE_TRAIT = /(?:[^e]ed|-style|-free|less)$/;
 
 export const createMeanings = concepts => {
@@ -39,7 +41,11 @@ export const createMeanings = concepts => {
     const linkAt = terms.findIndex(term => term.role === 'link');
     const main = linkAt < 0 ? terms : terms.slice(0, linkAt);
     const nounAt = main.findIndex(
-      term => !['trait', 'and'].includes(term.role),
+      (term, i) =>
+        !['trait', 'and'].includes(term.role) ||
+        (NAMES_A_KIND.test(term.text) &&
+          main[i + 1] &&
+          !['trait', 'and'].includes(main[i + 1].role)),
     );
     const traits = nounAt < 0 ? main : main.slice(0, nounAt);
     const nouns = main.slice(traits.length);

@@ -1,7 +1,7 @@
 // Tells each line's language from its page and the currency. A language that is not spoken
 // where the currency is used needs plain evidence, since misread text resembles anything.
 import {boundedCache} from './boundedCache.js';
-import {evidenceOf, maxBy, sum} from './evidence.js';
+import {distinct, evidenceOf, maxBy, sum} from './evidence.js';
 import clues from './generated/clues.js';
 import {isSpokenWith} from './regions.js';
 
@@ -15,7 +15,7 @@ const FOREIGN_HAN_SHARE = 0.7;
 // The share of a page that a second language must hold.
 const BILINGUAL_SHARE = 0.15;
 
-const sizeOf = lines => sum(lines, line => line.size);
+const sizeOf = items => sum(items, item => item.size);
 
 const chineseOrJapanese = (lines, currency) => {
   const share = field => sum(lines, line => line[field]) / sizeOf(lines);
@@ -33,9 +33,10 @@ const chineseOrJapanese = (lines, currency) => {
 
 /** The likeliest language of lines in one alphabet, as {code, index}, or null. */
 const likeliest = (lines, alphabet, currency) => {
-  const size = sizeOf(lines);
+  const words = distinct(lines.flatMap(line => line.words));
+  const size = sizeOf(words);
   const candidates = clues.alphabets[alphabet].flatMap(({code}, index) => {
-    const score = sum(lines, line => line.scores[index]);
+    const score = sum(words, word => word.scores[index]);
     if (isSpokenWith(code, currency)) {
       return {
         code,

@@ -1,6 +1,6 @@
 // What one line says about its language. It needs no pack, only the clues that ship in the app.
 import {boundedCache} from './boundedCache.js';
-import {clueOf} from './clue.js';
+import {clueOf, pairCluesOf} from './clue.js';
 import clues from './generated/clues.js';
 import {OTHER_SCRIPTS} from './regions.js';
 import {wordsOf} from './spelling.js';
@@ -13,6 +13,7 @@ const JAPANESE_FORMS = /[焼丼鶏円込畑鰤揚麺]/g;
 // A long word is no surer sign than one of this length.
 const MAX_WORD_SIZE = 8;
 const OWN_LETTER_BONUS = 2;
+const PAIR_BONUS = 2;
 // Beside another script, Latin words are usually the menu's own translation.
 const MAX_LATIN_WEIGHT = 4;
 
@@ -21,6 +22,11 @@ export const sum = (list, valueOf) =>
 
 export const maxBy = (list, valueOf) =>
   list.reduce((best, item) => (valueOf(item) > valueOf(best) ? item : best));
+
+/** A word that is repeated, such as a brand name or a misread row of stars, counts once. */
+export const distinct = words => [
+  ...new Map(words.map(word => [word.text, word])).values(),
+];
 
 const familyOf = word => FAMILIES[word.script] ?? word.script;
 const sizeOf = word =>
@@ -55,6 +61,13 @@ const scoresOf = word =>
     });
   });
 
+const pairScoresOf = (clue, alphabet) =>
+  recentWords(clue, () =>
+    clues.alphabets[alphabet].map(({known}) =>
+      known.includes(` ${clue} `) ? PAIR_BONUS : 0,
+    ),
+  );
+
 const sizesByFamily = (wording, words) => {
   const sizes = new Map();
   for (const word of words) {
@@ -70,7 +83,7 @@ const sizesByFamily = (wording, words) => {
 };
 
 /**
- * A line's main `family` of scripts and its `size`. An alphabet adds `scores` per language;
+ * A line's main `family` of scripts and its `size`. An alphabet adds `scores` per language and `words`;
  * Chinese characters add how much is `familiar` from menus and how much is `japanese`.
  */
 export const evidenceOf = text => {
@@ -78,18 +91,32 @@ export const evidenceOf = text => {
     .map(part => part.words ?? '')
     .join(' ');
   const allWords = wordsOf(wording);
-  const sizes = sizesByFamily(wording, allWords);
+  const sizes = sizesByFamily(wording, distinct(allWords));
   if (!sizes.size) {
     return {size: 0};
   }
   const [family, size] = maxBy([...sizes], ([one, letters]) =>
     one === 'latin' ? Math.min(letters, MAX_LATIN_WEIGHT) : letters,
   );
-  const words = allWords.filter(word => familyOf(word) === family);
+  const inOrder = allWords.filter(word => familyOf(word) === family);
+  const words = distinct(inOrder);
   if (clues.alphabets[family]) {
-    const perWord = words.map(scoresOf);
-    const scores = perWord[0].map((_, i) => sum(perWord, word => word[i]));
-    return {family, size, scores};
+    const scored = [
+      ...words.map(word => ({
+        text: word.text,
+        size: sizeOf(word),
+        scores: scoresOf(word),
+      })),
+      ...pairCluesOf(inOrder).map(text => ({
+        text,
+        size: 0,
+        scores: pairScoresOf(text, family),
+      })),
+    ];
+    const scores = scored[0].scores.map((_, i) =>
+      sum(scored, word => word.scores[i]),
+    );
+    return {family, size, scores, words: scored};
   }
   const kana = words.filter(
     word => word.script !== 'han' && word.text.length > 1,

@@ -5,8 +5,10 @@ import {partsOf} from './wording.js';
 
 const NOUNS = ['dish', 'food', 'part'];
 const CONTENT = [...NOUNS, 'trait', 'prefix', 'tail', 'unit'];
-// The weight of three letters, two kana or a Korean syllable.
+// The weight of three letters or two kana.
 const TELLING_WEIGHT = 1.2;
+// That of two Chinese characters or four kana.
+const UNMISTAKABLE_WEIGHT = 3;
 
 const hasRole = (span, roles) =>
   span.pieces?.some(([role]) => roles.includes(role));
@@ -21,12 +23,16 @@ const namesFood = span =>
 const makesSense = spans => {
   const known = spans.filter(span => hasRole(span, CONTENT));
   const unknown = spans.filter(span => !span.pieces);
+  const foods = known.filter(namesFood);
   const share = weightOf(known) / (weightOf(known) + weightOf(unknown));
-  if (!known.some(namesFood)) {
-    return share > (unknown.every(isAlphabetic) ? 0.55 : 0.7);
-  }
   // Unknown words in an alphabet are mostly names, which the traveler can read.
-  return share > (unknown.every(isAlphabetic) ? 0.19 : 0.34);
+  if (unknown.every(isAlphabetic)) {
+    return share > (foods.length ? 0.19 : 0.55);
+  }
+  if (foods.some(span => span.weight >= UNMISTAKABLE_WEIGHT)) {
+    return share > 0.22;
+  }
+  return share > (foods.length ? 0.34 : 0.7);
 };
 
 const isStray = span =>

@@ -34,7 +34,7 @@ export const tidy = text =>
 const LETTERS = {
   latin: 'a-zA-ZÀ-ÖØ-öø-ɏḀ-ỿ',
   cyrillic: 'Ѐ-ӿ',
-  han: '々㐀-䶿一-鿿',
+  han: '々〆㐀-䶿一-鿿',
   hiragana: 'ぁ-ゖ',
   katakana: 'ァ-ヺ',
   hangul: '가-힣',

@@ -19,7 +19,7 @@ const NUMBER = new RegExp(
 );
 // Dish codes and allergen marks, such as "A12" and "(a, c, g)".
 const CODES = /\b[A-Z]{1,2}\d{1,3}\b|\((?:[a-z\d]{1,2}[, ]+)*[a-z\d]\)/gi;
-const PAUSE = /\s[-–—]\s|\.{2,}|[,;:/|()[\]{}<>、。【】「」『』〈〉《》•\n]/;
+const PAUSE = /\s[-–—]\s|\.{2,}|[,;:/|()[\]{}<>、。【】「」『』〈〉《》•·・\n]/;
 const COUNT = /^\d{1,2}$/;
 
 // Stands for the slash of "68/斤" while the line is cut up.

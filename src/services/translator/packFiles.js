@@ -1,37 +1,26 @@
 import {
   DocumentDirectoryPath,
-  MainBundlePath,
   downloadFile,
   exists,
   hash,
   mkdir,
   moveFile,
   readFile,
-  readFileAssets,
-  unlink,
 } from '@dr.pogodin/react-native-fs';
-import {Platform} from 'react-native';
 import app from '../../../app.json';
+import {readBundled, removeIfPresent} from '../phoneFiles';
 
 const bundledPacks = {
   removable: false,
   has: async () => true,
-  read: ({file}) =>
-    Platform.OS === 'android'
-      ? readFileAssets(`packs/${file}`, 'utf8')
-      : readFile(`${MainBundlePath}/packs/${file}`, 'utf8'),
+  read: ({file}) => readBundled(`packs/${file}`),
   remove: async () => {},
 };
 
 // A folder per language, so that a new version of a pack replaces the old one.
 const folderOf = ({lang}) => `${DocumentDirectoryPath}/packs/${lang}`;
 const pathOf = pack => `${folderOf(pack)}/${pack.file}`;
-
-const remove = async pack => {
-  if (await exists(folderOf(pack))) {
-    await unlink(folderOf(pack));
-  }
-};
+const remove = pack => removeIfPresent(folderOf(pack));
 
 const downloadedPacks = address => ({
   removable: true,
