@@ -22,6 +22,7 @@ const readLanguages = () => {
     concepts.map(({role, english, forms}) => ({
       forms: forms[code],
       pieces: [[role, english]],
+      synonyms: forms.en,
     }));
   const international = withPieces(readWordList('international.txt').entries);
   const englishLoans = conceptsIn('en').map(entry => ({

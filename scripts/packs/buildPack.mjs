@@ -61,13 +61,17 @@ export const buildReading = ({settings, entries, variants}) => {
 /** The half of a pack that writes a language: each English term's role and first form. */
 export const buildWriting = ({settings, entries}, convert = text => text) => {
   const terms = new Map();
-  for (const {forms, pieces} of entries) {
+  for (const {forms, pieces, synonyms = []} of entries) {
     const [[role, english, note], ...more] = pieces;
-    const term = english && singular(english).toLowerCase();
     const isTerm =
-      term && !note && !more.length && !['tail', 'after'].includes(role);
-    if (isTerm && forms.length && !terms.has(term)) {
-      terms.set(term, [role, convert(forms[0])]);
+      english && !note && !more.length && !['tail', 'after'].includes(role);
+    for (const name of isTerm ? [singular(english), ...synonyms] : []) {
+      const term = name.toLowerCase();
+      const isPluralOfKnown =
+        !synonyms.length && terms.has(term.replace(/e?s$/, ''));
+      if (!terms.has(term) && !isPluralOfKnown) {
+        terms.set(term, [role, convert(forms[0])]);
+      }
     }
   }
   return {

@@ -107,10 +107,10 @@ export const evidenceOf = text => {
         size: sizeOf(word),
         scores: scoresOf(word),
       })),
-      ...pairCluesOf(inOrder).map(text => ({
-        text,
+      ...pairCluesOf(inOrder).map(pair => ({
+        text: pair,
         size: 0,
-        scores: pairScoresOf(text, family),
+        scores: pairScoresOf(pair, family),
       })),
     ];
     const scores = scored[0].scores.map((_, i) =>

@@ -1,10 +1,13 @@
 const MAX_TERM_WORDS = 4;
 
-const singulars = text => [
+// Either number will do, and "salt-grilled" is at least grilled.
+const formsOf = text => [
   text,
   text.replace(/s$/, ''),
   text.replace(/es$/, ''),
   text.replace(/ies$/, 'y'),
+  `${text}s`,
+  text.replace(/^[a-z]+-(?=[a-z]+ed$)/, ''),
 ];
 
 /**
@@ -21,7 +24,7 @@ export const englishTerms = (english, lookUp) => {
     do {
       size--;
       text = words.slice(at, at + size).join(' ');
-      found = singulars(text.toLowerCase()).map(lookUp).find(Boolean);
+      found = formsOf(text.toLowerCase()).map(lookUp).find(Boolean);
     } while (!found && size > 1);
     terms.push({text, found});
     at += size;

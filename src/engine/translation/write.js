@@ -26,27 +26,47 @@ const phrase = (terms, {headFirst, linker, space}) => {
   return join([...counts, ...compound, ...rest], space);
 };
 
+/** Makes one term of "chicken and leek" before "skewer", and of "hot and sour". */
+const withPairsJoined = terms => {
+  const result = [];
+  for (let i = 0; i < terms.length; i++) {
+    const [left, and, right, head] = terms.slice(i, i + 4);
+    const isPair =
+      and?.role === 'and' &&
+      left.role === right?.role &&
+      (left.role === 'trait' ||
+        (left.role === 'food' && head?.role === 'dish'));
+    result.push(
+      isPair ? {...left, text: `${left.text} ${and.text} ${right.text}`} : left,
+    );
+    i += isPair ? 2 : 0;
+  }
+  return result;
+};
+
 /** Terms that the pack lacks, such as the names of dishes, stay as they are. */
 export const fromEnglish = (english, writing) => {
   const lookUp = term =>
     Object.hasOwn(writing.terms, term) ? writing.terms[term] : undefined;
-  const clauses = [{link: '', terms: []}];
-  for (const {text, found} of englishTerms(english, lookUp)) {
-    const [role, translation] = found ?? [];
-    if (LINKS.includes(role) || /^[,;()]$/.test(text)) {
-      clauses.push({link: translation ?? text, terms: []});
-    } else if (role !== 'filler') {
-      clauses[clauses.length - 1].terms.push({role, text: translation ?? text});
+  const terms = englishTerms(english, lookUp)
+    .map(({text, found}) => ({role: found?.[0], text: found?.[1] ?? text}))
+    .filter(term => term.role !== 'filler');
+  const clauses = [{link: '', words: []}];
+  for (const term of withPairsJoined(terms)) {
+    if (LINKS.includes(term.role) || /^[,;()]$/.test(term.text)) {
+      clauses.push({link: term.text, words: []});
+    } else {
+      clauses[clauses.length - 1].words.push(term);
     }
   }
   return clauses
-    .map(({link, terms}) => {
-      const text = terms.length ? phrase(terms, writing) : '';
+    .map(({link, words}) => {
+      const text = words.length ? phrase(words, writing) : '';
       // "~なし" follows its noun.
       return link.startsWith('~') ? text + link.slice(1) : `${link} ${text}`;
     })
     .join(' ')
     .replace(/ +/g, ' ')
-    .replace(/ (?=[,;)])|(?<=\() /g, '')
+    .replace(/ (?=[,;)])|(?<=\() |(?<=[一-鿿]) (?=[一-鿿])/g, '')
     .trim();
 };
