@@ -20,7 +20,15 @@ module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
   env: {es2022: true},
-  ignorePatterns: ['generated/', '/dist/', '/models/', '/test-results/'],
+  ignorePatterns: [
+    'generated/',
+    '/dist/',
+    '/models/',
+    '/test-results/',
+    '/android/',
+    '/ios/',
+    '/vendor/',
+  ],
   rules: {
     'no-console': 'error',
     'no-bitwise': 'off',
