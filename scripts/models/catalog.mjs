@@ -8,6 +8,14 @@ export const DETECTOR = {
   inWheel: 'tiny/det/det.onnx',
 };
 
+/** Only the benchmark's peer uses this one. */
+export const SMALL_DETECTOR = {
+  repository: 'PP-OCRv6_small_det_onnx',
+  revision: '28fe5895c24fd108c19eb3e8479f4ab385fbfc62',
+  sha256: 'd73e0058b7a8086bbd57f3d10b8bcd4ff95363f67e06e2762b5e814fe9c9410e',
+  inWheel: 'small/det/det.onnx',
+};
+
 /** Those with no copy in the wheel are left out when the wheel is the only source. */
 export const RECOGNIZERS = [
   {
@@ -16,6 +24,7 @@ export const RECOGNIZERS = [
     revision: '2612ab37152ae0a677521bae4e1e3d4fb4cf7c30',
     sha256: '9ef676d6ed3c88256a2d92c640c44f25b0c40947e111b14b8be8f594091563e6',
     inWheel: 'tiny/rec/rec.onnx',
+    probe: true,
   },
   {
     name: 'small',

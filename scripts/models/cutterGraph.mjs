@@ -1,4 +1,5 @@
 import {LINE_HEIGHT} from '../../src/engine/ocr/strips.js';
+import {bgrPlanes} from './bgrPlanes.mjs';
 import {FLOAT, INT32, INT64, UINT8, newModel} from './graph.mjs';
 
 const range = (length, at) => Array.from({length}, (_, i) => at(i));
@@ -16,17 +17,10 @@ export const cutterGraph = () => {
   const {op} = g;
   const pixels = g.input('pixels', UINT8, [1, 'height', 'width', 4]);
   const window = g.cast(g.input('window', INT32, [4]), INT64);
+  const [from, to] = [0, 2].map(at => g.slice(window, 0, at, at + 2));
+  const bgr = bgrPlanes(g, op('Slice', [pixels, from, to, g.ints(1, 2)]));
   const pieces = g.input('pieces', FLOAT, ['pieces', 1, 7]);
   const owners = g.input('owners', INT32, ['columns']);
-
-  const part = op('Slice', [
-    pixels,
-    g.slice(window, 0, 0, 2),
-    g.slice(window, 0, 2, 4),
-    g.ints(1, 2),
-  ]);
-  const planes = op('Transpose', [part], {perm: [0, 3, 1, 2]});
-  const bgr = g.cast(op('Gather', [planes, g.ints(2, 1, 0)], {axis: 1}), FLOAT);
 
   const ofColumn = op('Gather', [pieces, owners]);
   const field = (start, end) => g.slice(ofColumn, 2, start, end);

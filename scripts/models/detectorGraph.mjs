@@ -1,3 +1,4 @@
+import {bgrPlanes} from './bgrPlanes.mjs';
 import {FLOAT, INT32, INT64, UINT8, editModel} from './graph.mjs';
 
 // The publisher's values, in its BGR order.
@@ -18,8 +19,7 @@ export const detectorGraph = publisherModel => {
 
   const none = g.floats([]);
   const resized = op('Resize', [pixels, none, none, size], {mode: 'linear'});
-  const planes = op('Transpose', [resized], {perm: [0, 3, 1, 2]});
-  const bgr = g.cast(op('Gather', [planes, g.ints(2, 1, 0)], {axis: 1}), FLOAT);
+  const bgr = bgrPlanes(g, resized);
   const perPlane = values => g.floats(values, [1, 3, 1, 1]);
   const normalised = op('Mul', [
     op('Sub', [bgr, perPlane(MEAN.map(mean => 255 * mean))]),

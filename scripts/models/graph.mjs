@@ -2,7 +2,7 @@
 import onnxProto from 'onnx-proto';
 
 const {ModelProto, TensorProto, AttributeProto} = onnxProto.onnx;
-export const {FLOAT, UINT8, INT32, INT64} = TensorProto.DataType;
+export const {FLOAT, INT8, UINT8, INT32, INT64} = TensorProto.DataType;
 
 const attribute = ([name, value]) => {
   const {INT, INTS, STRING} = AttributeProto.AttributeType;
@@ -84,11 +84,6 @@ const edit = model => {
       addNode('Identity', [value], [original.input]);
       graph.node.push(...original.nodes);
       return original.output;
-    },
-    /** The publisher's node that makes `value`, looking through copies. */
-    producer(value) {
-      const node = original.nodes.find(({output}) => output.includes(value));
-      return node?.opType === 'Identity' ? this.producer(node.input[0]) : node;
     },
     toBytes: () => ModelProto.encode(model).finish(),
   };

@@ -1,10 +1,10 @@
-import {decodeSteps, lineOf} from './decode.js';
+import {decodeSteps} from './decode.js';
 import {quadsFromEdges} from './regions.js';
 import {COLUMN_BYTES, LINE_HEIGHT, planStrip} from './strips.js';
 
 const DETECTOR_GRID = 32;
-const DEFAULT_DETECT_PIXELS = 700000;
-const MAX_ENLARGEMENT = 1.5;
+const DETECT_PIXELS = 700000;
+const MAX_ZOOM = 1.5;
 
 /**
  * `ort` is any ONNX Runtime package, `manifest` is models/manifest.json, and `loadModel(file)`
@@ -40,19 +40,6 @@ export const createOcr = ({ort, loadModel, manifest, threads}) => {
   const pixelsOf = ({width, height, data}) =>
     new ort.Tensor('uint8', data, [1, height, width, 4]);
 
-  const cut = async (frame, quads) => {
-    const {window, pieces, owners, spans} = planStrip(frame, quads);
-    const {strip} = await run('cutter', {
-      pixels: pixelsOf(frame),
-      window: new ort.Tensor('int32', window),
-      pieces: new ort.Tensor('float32', pieces, [quads.length, 1, 7]),
-      owners: new ort.Tensor('int32', owners),
-    });
-    return spans.map(([first, end]) =>
-      strip.data.slice(first * COLUMN_BYTES, end * COLUMN_BYTES),
-    );
-  };
-
   return {
     has: model => model in manifest.characters,
 
@@ -75,12 +62,13 @@ export const createOcr = ({ort, loadModel, manifest, threads}) => {
     },
 
     /** Finds the lines, looking at the frame scaled to about `pixels` pixels. */
-    async detect(frame, {pixels = DEFAULT_DETECT_PIXELS} = {}) {
+    async detect(frame, {pixels = DETECT_PIXELS} = {}) {
+      const sides = [frame.width, frame.height];
       const zoom = Math.min(
-        MAX_ENLARGEMENT,
-        Math.sqrt(pixels / (frame.width * frame.height)),
+        MAX_ZOOM,
+        Math.sqrt(pixels / (sides[0] * sides[1])),
       );
-      const [width, height] = [frame.width, frame.height].map(
+      const [width, height] = sides.map(
         side =>
           DETECTOR_GRID *
           Math.max(1, Math.round((side * zoom) / DETECTOR_GRID)),
@@ -89,28 +77,42 @@ export const createOcr = ({ort, loadModel, manifest, threads}) => {
         pixels: pixelsOf(frame),
         size: new ort.Tensor('int32', Int32Array.of(1, height, width, 4)),
       });
-      return quadsFromEdges(edges.data, {
-        x: frame.width / width,
-        y: frame.height / height,
-      });
+      return quadsFromEdges(edges.data).map(quad =>
+        quad.map(([x, y]) => [(x * sides[0]) / width, (y * sides[1]) / height]),
+      );
     },
 
-    /** Reads each quad as it is given, with one model: a Line per quad, perhaps with no text. */
-    async read(frame, quads, {model = 'tiny'} = {}) {
-      const strips = quads.length ? await cut(frame, quads) : [];
-      const lines = [];
-      for (const [i, bytes] of strips.entries()) {
-        const columns = bytes.length / COLUMN_BYTES;
-        const {classes, chances} = await run(model, {
-          strip: new ort.Tensor('uint8', bytes, [1, columns, LINE_HEIGHT, 3]),
-        });
-        const chars = decodeSteps(
-          {classes: classes.data, chances: chances.data},
-          manifest.characters[model],
-        );
-        lines.push(lineOf(quads[i], chars));
+    /** Gives each quad's pixels as a level strip. */
+    async cut(frame, quads) {
+      if (!quads.length) {
+        return [];
       }
-      return lines;
+      const {window, pieces, owners, spans} = planStrip(frame, quads);
+      const {strip} = await run('cutter', {
+        pixels: pixelsOf(frame),
+        window: new ort.Tensor('int32', window),
+        pieces: new ort.Tensor('float32', pieces, [quads.length, 1, 7]),
+        owners: new ort.Tensor('int32', owners),
+      });
+      return spans.map(([first, end]) =>
+        strip.data.slice(first * COLUMN_BYTES, end * COLUMN_BYTES),
+      );
+    },
+
+    /** Reads a strip with one model. Only the tiny model has a probe. */
+    async recognize(strip, model) {
+      const columns = strip.length / COLUMN_BYTES;
+      const {classes, chances, kinds, kindChances} = await run(model, {
+        strip: new ort.Tensor('uint8', strip, [1, columns, LINE_HEIGHT, 3]),
+      });
+      return {
+        glyphs: decodeSteps(
+          classes.data,
+          chances.data,
+          manifest.characters[model],
+        ),
+        probe: kinds && {kinds: kinds.data, chances: kindChances.data},
+      };
     },
   };
 };

@@ -1,49 +1,66 @@
-// Turns a recogniser's steps into a Line.
-import {boxAround} from './quads.js';
+import {isDigit} from './glyphs.js';
 
 const BLANK = 0;
+const FAINT_MARK = 0.2;
+const WIDE_STEPS = 6;
 
-export const lineOf = (quad, chars, more) => ({
-  vertical: false,
-  ...more,
-  text: chars.map(({char}) => char).join(''),
-  confidence: chars.length
-    ? chars.reduce((sum, {confidence}) => sum + confidence, 0) / chars.length
-    : 0,
-  box: boxAround(quad),
-  quad,
-  chars,
-});
+/**
+ * Digits run together make a wrong amount, so the gap between two gets the point or space that
+ * came second there, or a space if it is twice as wide as the line's other gaps.
+ */
+const withFaintMarks = (glyphs, runnerUpAt) => {
+  const pitchAt = i =>
+    isDigit(glyphs[i]) && isDigit(glyphs[i + 1])
+      ? glyphs[i + 1].step - glyphs[i].step
+      : 0;
+  const pitches = glyphs
+    .map((_, i) => pitchAt(i))
+    .filter(Boolean)
+    .sort((a, b) => a - b);
+  const usual = pitches[(pitches.length - 1) >> 1];
+  return glyphs.flatMap((glyph, i) => {
+    const pitch = pitchAt(i);
+    const step = glyph.step + pitch / 2;
+    for (let at = glyph.step + 1; at < glyph.step + pitch; at++) {
+      const {char, confidence} = runnerUpAt(at);
+      if (
+        confidence > FAINT_MARK &&
+        (/[.,]/.test(char) || (char === ' ' && pitch > usual))
+      ) {
+        return [glyph, {char, confidence, step}];
+      }
+    }
+    return pitch >= Math.max(WIDE_STEPS, 2 * usual)
+      ? [glyph, {char: ' ', confidence: 1, step}]
+      : [glyph];
+  });
+};
 
-/** `classes` and `chances` hold the best and the second-best class of each step. */
-export const decodeSteps = ({classes, chances}, characters) => {
-  const steps = classes.length / 2;
-  const charOf = id => (id === BLANK ? '' : (characters[id - 1] ?? ' '));
-  const found = [];
-  for (let step = 0; step < steps; step++) {
-    const id = classes[2 * step];
-    if (id === BLANK) {
+/**
+ * Collapses a recogniser's steps into glyphs. `classes` and `chances` hold the best and the
+ * second-best class of each step.
+ */
+export const decodeSteps = (classes, chances, characters) => {
+  const choiceAt = i => ({
+    // The class after the last character is the space.
+    char: classes[i] === BLANK ? '' : (characters[classes[i] - 1] ?? ' '),
+    confidence: chances[i],
+  });
+  const runnerUpAt = step => choiceAt(2 * step + 1);
+  const glyphs = [];
+  for (let i = 0; i < classes.length; i += 2) {
+    if (classes[i] === BLANK) {
       continue;
     }
-    if (id !== classes[2 * step - 2]) {
-      found.push({id, first: step, peak: step});
-    }
-    const glyph = found[found.length - 1];
-    glyph.last = step;
-    if (chances[2 * step] > chances[2 * glyph.peak]) {
-      glyph.peak = step;
+    const repeated = classes[i] === classes[i - 2];
+    if (!repeated || chances[i] > glyphs[glyphs.length - 1].confidence) {
+      const step = i / 2;
+      glyphs[glyphs.length - (repeated ? 1 : 0)] = {
+        ...choiceAt(i),
+        step,
+        runnerUp: runnerUpAt(step),
+      };
     }
   }
-  const middles = found.map(({first, last}) => (first + last + 1) / 2);
-  return found.map(({id, peak}, i) => {
-    const before = middles[i] - middles[i - 1];
-    const after = middles[i + 1] - middles[i];
-    const reach = gap => Math.min(gap || 4, 6) / 2;
-    return {
-      char: charOf(id),
-      confidence: chances[2 * peak],
-      start: Math.max(0, middles[i] - reach(before || after)) / steps,
-      end: Math.min(steps, middles[i] + reach(after || before)) / steps,
-    };
-  });
+  return withFaintMarks(glyphs, runnerUpAt);
 };

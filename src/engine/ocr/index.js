@@ -1,2 +1,4 @@
 export {createOcr} from './createOcr.js';
-export {readLabels, readLines} from './readLines.js';
+export {findLines} from './findLines.js';
+export {readLabels} from './readLabels.js';
+export {readLines} from './readLines.js';

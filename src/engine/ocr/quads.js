@@ -32,3 +32,27 @@ export const partOf = (quad, {start = 0, end = 1, top = 0, bottom = 1}) => [
   pointIn(quad, end, bottom),
   pointIn(quad, start, bottom),
 ];
+
+export const middleOf = quad => pointIn(quad, 0.5, 0.5);
+
+/** The inverse of pointIn: [along, across]. */
+export const placeIn = ([origin, end, , bottom], point) => {
+  const [along, across, to] = [end, bottom, point].map(([x, y]) => [
+    x - origin[0],
+    y - origin[1],
+  ]);
+  const cross = (a, b) => a[0] * b[1] - a[1] * b[0];
+  return [cross(to, across), cross(along, to)].map(
+    area => area / cross(along, across),
+  );
+};
+
+export const holds = (quad, point) =>
+  placeIn(quad, point).every(part => part > 0 && part < 1);
+
+export const runsDownward = ([start, end]) =>
+  end[1] - start[1] > Math.abs(end[0] - start[0]);
+
+/** Print of the size that a tag's price has when the tag fills much of the frame. */
+export const isLarge = (quad, {width, height}) =>
+  Math.min(lengthOf(quad), thicknessOf(quad)) > Math.sqrt(width * height) / 18;

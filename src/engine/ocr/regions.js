@@ -117,7 +117,7 @@ const tiltOf = rectangles => {
   return Math.atan2(total(Math.sin), total(Math.cos)) / 4;
 };
 
-const grownQuad = ({angle, left, top, width, height}, scale) => {
+const grownQuad = ({angle, left, top, width, height}) => {
   const margin = (GROWTH * width * height) / (2 * (width + height)) + 0.5;
   const [start, end] = [left - margin, left + width + margin];
   const [upper, lower] = [top - margin, top + height + margin];
@@ -128,13 +128,13 @@ const grownQuad = ({angle, left, top, width, height}, scale) => {
     [end, lower],
     [start, lower],
   ].map(([along, across]) => [
-    (along * cos - across * sin) * scale.x,
-    (along * sin + across * cos) * scale.y,
+    along * cos - across * sin,
+    along * sin + across * cos,
   ]);
 };
 
-/** Quads run as near to left-to-right as the page's tilt allows; `scale` maps them to the frame. */
-export const quadsFromEdges = (edges, scale) => {
+/** Quads run as near to left-to-right as the page's tilt allows. */
+export const quadsFromEdges = edges => {
   const rectangles = blobsOf(edges)
     .filter(({sum, area}) => sum / area >= MIN_SCORE)
     .map(({points}) => smallestRectangle(hullOf(points)))
@@ -142,6 +142,6 @@ export const quadsFromEdges = (edges, scale) => {
   const tilt = tiltOf(rectangles);
   return rectangles.map(shape => {
     const angle = isTelling(shape) ? nearestTo(tilt, shape.angle) : tilt;
-    return grownQuad(rectangleAt(shape.hull, angle), scale);
+    return grownQuad(rectangleAt(shape.hull, angle));
   });
 };

@@ -8,26 +8,27 @@ export const STEP = 8;
 const MIN_COLUMNS = 16;
 const MAX_COLUMNS = 2400;
 
+export const stepsIn = strip => strip.length / (STEP * COLUMN_BYTES);
+
 const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 
-export const columnsFor = quad =>
-  clamp(
-    STEP *
-      Math.round((LINE_HEIGHT * lengthOf(quad)) / thicknessOf(quad) / STEP),
-    MIN_COLUMNS,
-    MAX_COLUMNS,
-  );
+const columnsFor = quad => {
+  const natural = (LINE_HEIGHT * lengthOf(quad)) / thicknessOf(quad);
+  return clamp(STEP * Math.round(natural / STEP), MIN_COLUMNS, MAX_COLUMNS);
+};
+
+/** The whole pixels of the frame that cover a box, at least one: [top, left, bottom, right]. */
+const windowOn = (frame, {x, y, width, height}) => {
+  const left = clamp(Math.floor(x) - 1, 0, frame.width - 1);
+  const top = clamp(Math.floor(y) - 1, 0, frame.height - 1);
+  const right = clamp(Math.ceil(x + width) + 1, left + 1, frame.width);
+  const bottom = clamp(Math.ceil(y + height) + 1, top + 1, frame.height);
+  return Int32Array.of(top, left, bottom, right);
+};
 
 export const planStrip = (frame, quads) => {
-  const box = boxAround(quads.flat());
-  const left = clamp(Math.floor(box.x) - 1, 0, frame.width - 1);
-  const top = clamp(Math.floor(box.y) - 1, 0, frame.height - 1);
-  const right = clamp(Math.ceil(box.x + box.width) + 1, left + 1, frame.width);
-  const bottom = clamp(
-    Math.ceil(box.y + box.height) + 1,
-    top + 1,
-    frame.height,
-  );
+  const window = windowOn(frame, boxAround(quads.flat()));
+  const [top, left, bottom, right] = window;
   const [xUnit, yUnit] = [2 / (right - left), 2 / (bottom - top)];
 
   const widths = quads.map(columnsFor);
@@ -52,6 +53,5 @@ export const planStrip = (frame, quads) => {
     first += width;
     return [first - width, first];
   });
-  const window = Int32Array.of(top, left, bottom, right);
   return {window, pieces, owners, spans};
 };

@@ -1,17 +1,22 @@
-import {readLines} from '../ocr/index.js';
-import {findPrices} from '../prices/index.js';
+import {findLines, readLabels} from '../ocr/index.js';
+import {findPrices, relabelPrices} from '../prices/index.js';
 
+/** Gives the Page. `onPrices` gets it earlier: with the same prices, but rougher words. */
 export const readPhoto = async (ocr, frame, {currency, premium, onPrices}) => {
   const {width, height} = frame;
-  const quads = await ocr.detect(frame);
-  const read = await readLines(ocr, frame, quads, {currency});
-  const lines = read.filter(({text}) => text.trim());
-  const page = {
+  const rough = await findLines(ocr, frame, {currency});
+  const priced = {
     width,
     height,
-    lines,
-    ...findPrices(lines, {currency, premium}),
+    lines: rough,
+    ...findPrices(rough, {currency, premium}),
   };
-  onPrices?.(page);
-  return page;
+  onPrices?.(priced);
+
+  const lines = await readLabels(ocr, frame, rough, {currency});
+  return {
+    ...priced,
+    lines,
+    items: relabelPrices(priced.items, lines, {premium}),
+  };
 };

@@ -1,0 +1,33 @@
+// Glyphs that a recogniser mixes up, and that their place in a price settles.
+import {textOf} from './glyphs.js';
+
+const LOOK_ALIKES = [
+  {char: '0', seenAs: /[Oo]/, before: /(^|[^a-z])$/, after: /^[.,]\d\d/},
+  {char: '0', seenAs: /[Oo]/, before: /\d[.,]$/, after: /^\d/},
+  {
+    char: '円',
+    seenAs: /[門冂丹内同日月]/,
+    before: /\d{3}$/,
+    after: /^(\P{sc=Han}|税|$)/u,
+    currency: 'JPY',
+  },
+];
+const REACH = 3;
+
+export const withoutLookAlikes = (glyphs, source) =>
+  glyphs.map((glyph, i) => {
+    const meant = LOOK_ALIKES.find(
+      ({seenAs, before, after, currency = source}) =>
+        currency === source &&
+        seenAs.test(glyph.char) &&
+        before.test(textOf(glyphs.slice(Math.max(0, i - REACH), i))) &&
+        after.test(textOf(glyphs.slice(i + 1, i + 1 + REACH))),
+    );
+    return meant
+      ? {
+          ...glyph,
+          char: meant.char,
+          confidence: Math.max(glyph.confidence, 0.8),
+        }
+      : glyph;
+  });

@@ -1,0 +1,146 @@
+// A second opinion from the small model, which costs five times as much as the tiny one per
+// pixel. So it sees only the stretch of a line around a number that may be a price.
+import {UNREADABLE, inOrder, isDigit, stretchesOf, textOf} from './glyphs.js';
+import {COLUMN_BYTES, STEP} from './strips.js';
+
+const SURE = 0.9;
+const SURE_BESIDE = 0.7;
+const SHORT_LINE = 4;
+const CLEAR_POINT = 0.7;
+const NEAR_STEPS = 1;
+const WORTH_OFFERING = 0.1;
+// A sign or unit beside the number is read again too.
+const NEIGHBOURS = 2;
+const CONTEXT_STEPS = 3;
+const IN_NUMBER = /[\d.,:/-]/;
+const NO_PRICE = /\d{7}|\d[:/-]\d+[:/-]\d|\d\d:\d\d/;
+
+/** An unsure digit names the other digit that it may be. */
+export const withAlternatives = glyphs =>
+  glyphs.map(glyph =>
+    isDigit(glyph) &&
+    isDigit(glyph.runnerUp) &&
+    glyph.runnerUp.confidence > WORTH_OFFERING
+      ? {...glyph, alternative: glyph.runnerUp.char}
+      : glyph,
+  );
+
+/** The better model's glyph, surer if the first agrees and less sure if it saw another digit. */
+const weighed = (glyph, first) => {
+  const near = first.filter(
+    ({step}) => Math.abs(step - glyph.step) <= NEAR_STEPS,
+  );
+  const twin = near.find(({char}) => char === glyph.char);
+  if (twin) {
+    return {
+      ...glyph,
+      confidence: 1 - (1 - glyph.confidence) * (1 - twin.confidence / 2),
+    };
+  }
+  const rival = near.find(isDigit);
+  // Between a letter and a digit that look alike, such as I and 1, the two models vote.
+  if (!isDigit(glyph) && rival && rival.char === glyph.runnerUp?.char) {
+    const votes = rival.confidence + glyph.runnerUp.confidence;
+    return votes > glyph.confidence
+      ? {...rival, confidence: Math.max(rival.confidence, votes / 2)}
+      : glyph;
+  }
+  return rival && isDigit(glyph)
+    ? {
+        ...glyph,
+        confidence: glyph.confidence * (1 - rival.confidence ** 2 / 3),
+        runnerUp: rival,
+      }
+    : glyph;
+};
+
+/** A decimal point is more easily overlooked than imagined. */
+const isLostPoint = ({char, confidence, step}, better) => {
+  const next = better.findIndex(glyph => glyph.step >= step);
+  return (
+    /[.,]/.test(char) &&
+    confidence > CLEAR_POINT &&
+    better[next]?.step > step &&
+    isDigit(better[next - 1]) &&
+    isDigit(better[next]) &&
+    !better.some(
+      glyph =>
+        /[.,]/.test(glyph.char) &&
+        Math.abs(glyph.step - step) < 2 * CONTEXT_STEPS,
+    )
+  );
+};
+
+/** A step between two glyphs from `index` outward, with no digit that could fall on either side. */
+const seamFrom = (glyphs, index, direction) => {
+  const [inner, outer] = [glyphs[index], glyphs[index + direction]];
+  if (!outer) {
+    return direction * Infinity;
+  }
+  return isDigit(inner) || isDigit(outer)
+    ? seamFrom(glyphs, index + direction, direction)
+    : (inner.step + outer.step) / 2;
+};
+
+const isUnsure = (glyph, sure) =>
+  glyph && glyph.confidence < sure && !/[\s\ufffd]/.test(glyph.char);
+
+/** The ranges of steps, as [from, to], around numbers that are worth a second opinion. */
+export const doubtfulRanges = (glyphs, {always}) => {
+  const ranges = [];
+  for (const number of stretchesOf(glyphs, ({char}) => IN_NUMBER.test(char))) {
+    const digits = number.filter(isDigit);
+    const first = glyphs.indexOf(digits[0]);
+    const last = glyphs.indexOf(digits[digits.length - 1]);
+    const beside = [glyphs[first - 1], glyphs[last + 1]];
+    const isInWords =
+      digits.length === 1 &&
+      (glyphs.length > SHORT_LINE ||
+        beside.some(glyph => glyph?.char === UNREADABLE));
+    const mayBePrice =
+      digits.length > 0 && !isInWords && !NO_PRICE.test(textOf(number));
+    const doubted =
+      glyphs.slice(first, last + 1).some(glyph => isUnsure(glyph, SURE)) ||
+      beside.some(glyph => isUnsure(glyph, SURE_BESIDE));
+    if (!mayBePrice || !(always || doubted)) {
+      continue;
+    }
+    const from = seamFrom(glyphs, Math.max(0, first - NEIGHBOURS), -1);
+    const to = seamFrom(glyphs, last + NEIGHBOURS, 1);
+    const previous = ranges[ranges.length - 1];
+    if (previous && from <= previous[1] + 2 * CONTEXT_STEPS) {
+      previous[1] = to;
+    } else {
+      ranges.push([from, to]);
+    }
+  }
+  return ranges;
+};
+
+export const WHOLE_LINE = [[-Infinity, Infinity]];
+
+/** The reading's glyphs, with those in `ranges` as `model` reads them. */
+export const readAgain = async (ocr, {strip, glyphs}, ranges, model) => {
+  const stepBytes = STEP * COLUMN_BYTES;
+  let result = glyphs;
+  for (const [from, to] of ranges) {
+    const isInside = ({step}) => step > from && step <= to;
+    const offset = Math.max(0, Math.ceil(from) - CONTEXT_STEPS);
+    const part = strip.slice(
+      offset * stepBytes,
+      (Math.ceil(to) + CONTEXT_STEPS) * stepBytes,
+    );
+    const better = (await ocr.recognize(part, model)).glyphs
+      .map(glyph => weighed({...glyph, step: glyph.step + offset}, glyphs))
+      .filter(isInside);
+    const points = glyphs.filter(
+      glyph => isInside(glyph) && isLostPoint(glyph, better),
+    );
+    result = inOrder([
+      ...result.filter(glyph => !isInside(glyph)),
+      ...better,
+      ...points,
+    ]);
+  }
+  return result;
+};

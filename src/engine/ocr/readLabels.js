@@ -1,0 +1,65 @@
+import {SCRIPTS, SIGNS} from './glyphKinds.js';
+import {inOrder, lineOf} from './glyphs.js';
+import {withoutLookAlikes} from './lookAlikes.js';
+import {SUPERSCRIPTS} from './smallDigits.js';
+import {stepsIn} from './strips.js';
+
+const SURE = 0.95;
+
+const betterModelFor = (ocr, {script, unreadable, model, text, chars}) => {
+  if (model !== 'tiny') {
+    return null;
+  }
+  if (ocr.has(SCRIPTS[script])) {
+    return SCRIPTS[script];
+  }
+  // The tiny model has a third of the Chinese characters, and takes the rest for look-alikes.
+  const doubtful =
+    /\p{sc=Han}/u.test(text) ||
+    chars.some(
+      ({char, confidence}) => /\p{L}/u.test(char) && confidence < SURE,
+    );
+  return doubtful && !unreadable ? 'small' : null;
+};
+
+/** The new glyphs, but with the signs and small digits that only the probe could see. */
+const withProbedGlyphs = (glyphs, {chars}, steps) => {
+  const kept = chars.filter(
+    ({char}) => char in SIGNS || SUPERSCRIPTS.includes(char),
+  );
+  const isCovered = ({step}) =>
+    kept.some(
+      ({start, end}) =>
+        step + 0.5 >= start * steps && step + 0.5 <= end * steps,
+    );
+  return inOrder([
+    ...glyphs.filter(glyph => !isCovered(glyph)),
+    ...kept.map(char => ({
+      ...char,
+      step: ((char.start + char.end) * steps - 1) / 2,
+    })),
+  ]);
+};
+
+/** The same lines in the same order, their words read again where a better model is at hand. */
+export const readLabels = async (ocr, frame, lines, {currency}) => {
+  const wanted = lines.filter(line => betterModelFor(ocr, line));
+  const strips = await ocr.cut(
+    frame,
+    wanted.map(({quad}) => quad),
+  );
+  const better = new Map();
+  for (const [i, line] of wanted.entries()) {
+    const model = betterModelFor(ocr, line);
+    const steps = stepsIn(strips[i]);
+    const {glyphs} = await ocr.recognize(strips[i], model);
+    better.set(
+      line,
+      lineOf(
+        withProbedGlyphs(withoutLookAlikes(glyphs, currency), line, steps),
+        {...line, steps, model},
+      ),
+    );
+  }
+  return lines.map(line => better.get(line) ?? line);
+};

@@ -1,0 +1,64 @@
+// Puts in the currency signs that the probe sees and the recogniser misread or skipped.
+import {SIGNS} from './glyphKinds.js';
+import {UNREADABLE, isDigit} from './glyphs.js';
+import {runsOf} from './probe.js';
+
+const LIKELY = 0.5;
+const CERTAIN = 0.97;
+// Letters that stand for a sign which the recogniser lacks.
+const STAND_INS = {'฿': 'Bß', '₩': 'W', '₽': 'P'};
+
+/** The source currency's sign needs little proof. Another needs much, and a fitting place. */
+const isBelieved = ({kind, strength}, {under, next}, {currency, scripts}) => {
+  const sign = SIGNS[kind];
+  if (sign.currency === currency) {
+    return strength > LIKELY;
+  }
+  const isOtherSign = under.some(
+    ({char, confidence}) => /[\p{Sc}%]/u.test(char) && confidence > LIKELY,
+  );
+  const leadsNumber = kind in STAND_INS && isDigit(next);
+  return (
+    strength > CERTAIN &&
+    !isOtherSign &&
+    (leadsNumber || scripts.includes(sign.script))
+  );
+};
+
+const glyphsOf = ({kind, first, last, strength}) =>
+  [...kind].map((char, i, {length}) => ({
+    char,
+    confidence: strength,
+    step: first - 0.5 + ((i + 0.5) * (last + 1 - first)) / length,
+    settled: true,
+  }));
+
+export const withSigns = (glyphs, probe, page) =>
+  runsOf(probe)
+    .filter(({kind}) => kind in SIGNS)
+    .reduce((current, run) => {
+      const isStandIn = ({char, step}) =>
+        STAND_INS[run.kind]?.includes(char) &&
+        step >= run.first - 1 &&
+        step <= run.last + 1;
+      const before = current.filter(
+        glyph => glyph.step < run.first && !isStandIn(glyph),
+      );
+      const after = current.filter(
+        glyph => glyph.step > run.last && !isStandIn(glyph),
+      );
+      const under = current.slice(before.length, current.length - after.length);
+      const [previous, next] = [before[before.length - 1], after[0]];
+      if (under.length === 1 && [previous, under[0], next].every(isDigit)) {
+        return current;
+      }
+      if (isBelieved(run, {under, next}, page)) {
+        return [...before, ...glyphsOf(run), ...after];
+      }
+      // Whatever the sign is, it is no digit.
+      const hidden = glyph =>
+        run.strength > CERTAIN && isDigit(glyph)
+          ? {...glyph, char: UNREADABLE, confidence: 0}
+          : glyph;
+      return [...before, ...under.map(hidden), ...after];
+    }, glyphs);
