@@ -5,6 +5,7 @@ import {fromRoot, writeDataModule, writeProjectFile} from '../lib/files.mjs';
 import {buildReading, buildWriting} from '../packs/buildPack.mjs';
 import {
   characterVariants,
+  cityEntries,
   dictionaryEntries,
   toTraditional,
 } from '../packs/chinese.mjs';
@@ -12,7 +13,22 @@ import {buildClues} from '../packs/clues.mjs';
 import {COLUMNS, readConcepts, readWordList} from '../packs/glossary.mjs';
 import {createMeanings} from '../packs/meanings.mjs';
 
-/** Each language's settings and entries. Its `own` list overrides the `shared` concepts. */
+/**
+ * A language's own list overrides a concept of the same spelling, but an inflected word is
+ * likelier the everyday concept. A tonal language ranks its own readings of unaccented text.
+ */
+const byPriority = (own, shared, settings) => {
+  if ('tonal' in settings) {
+    return [...own, ...shared];
+  }
+  const overridden = new Set(own.flatMap(entry => entry.forms));
+  const isKept = form => !overridden.has(form.toLowerCase());
+  return [
+    ...shared.map(entry => ({...entry, forms: entry.forms.filter(isKept)})),
+    ...own,
+  ];
+};
+
 const readLanguages = () => {
   const concepts = readConcepts();
   const {piecesOf, termsOf} = createMeanings(concepts);
@@ -36,11 +52,17 @@ const readLanguages = () => {
     const own = withPieces(entries);
     const shared = conceptsIn(code);
     const isLatin = settings.scripts === 'latin';
-    const written = [...own, ...shared, ...(isLatin ? international : [])];
+    const written = [
+      ...byPriority(own, shared, settings),
+      ...(isLatin ? international : []),
+    ];
     const longTail = [
       ...(isLatin ? englishLoans : []),
       ...(code === 'zh'
-        ? withPieces(dictionaryEntries(isFoodGloss, written))
+        ? withPieces([
+            ...dictionaryEntries(isFoodGloss, written),
+            ...cityEntries(),
+          ])
         : []),
     ];
     return {code, settings, own, shared, written, longTail};

@@ -76,3 +76,14 @@ export const dictionaryEntries = (isFoodGloss, glossaryEntries) => {
     return fits && isFoodGloss(gloss) ? {forms: [simplified], gloss} : [];
   });
 };
+
+const CITY = /^([A-Z][a-z']+),? (?:prefecture-level city|[Pp]rovince)/;
+
+/** Dishes are often named after their city or province. */
+export const cityEntries = () =>
+  dictionary.flatMap(({simplified, english}) => {
+    const [, name] = english[0].match(CITY) ?? [];
+    return name && simplified.length === 2
+      ? {forms: [simplified], gloss: `[trait] ${name}`}
+      : [];
+  });

@@ -10,7 +10,12 @@ const knownOf = forms => {
     const words = wordsOf(tidy(form));
     return [...words.map(word => clueOf(word.text)), ...pairCluesOf(words)];
   });
-  return ` ${[...new Set(clues)].sort().join(' ')} `;
+  // One string per initial keeps the app's start-up and each search short.
+  const known = {};
+  for (const clue of [...new Set(clues)].sort()) {
+    known[clue[0]] = `${known[clue[0]] ?? ' '}${clue} `;
+  }
+  return known;
 };
 
 const formsOf = entries => entries.flatMap(entry => entry.forms);
@@ -23,6 +28,7 @@ export const buildClues = languages => {
   const supported = languages.map(({code, settings, written}) => ({
     code,
     letters: settings.letters,
+    compounds: 'compounds' in settings,
     forms: [...formsOf(written), ...everyday(code)],
   }));
   const unsupported = Object.entries(others.settings).map(
@@ -36,11 +42,7 @@ export const buildClues = languages => {
   const writtenIn = script =>
     all
       .filter(({forms}) => wordsOf(forms.join(' '))[0].script === script)
-      .map(({code, letters, forms}) => ({
-        code,
-        letters,
-        known: knownOf(forms),
-      }));
+      .map(({forms, ...language}) => ({...language, known: knownOf(forms)}));
   const han = formsOf(supported)
     .join('')
     .match(/\p{Script=Han}/gu)

@@ -1,7 +1,7 @@
 import {fold} from './spelling.js';
 
-/** The start of a word, which outlasts its ending and is enough to hint at its language. */
-export const clueOf = word => fold(word).slice(0, 6);
+/** The start of a word, which is enough to hint at its language. */
+export const clueOf = word => fold(word).slice(0, 9);
 
 /** Clues for neighbouring words, which tell Portuguese "caldo verde" from Spanish. */
 export const pairCluesOf = words =>

@@ -9,7 +9,7 @@ import {isSpokenWith} from './regions.js';
 const LOCAL_FACTOR = 1.3;
 const LOCAL_HEAD_START = 0.15;
 // Any other must know this share of the text, and more than one word of it.
-const FOREIGN_SHARE = 0.5;
+const FOREIGN_SHARE = 0.6;
 const FOREIGN_SCORE = 9;
 const FOREIGN_HAN_SHARE = 0.7;
 // The share of a page that a second language must hold.

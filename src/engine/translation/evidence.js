@@ -12,8 +12,10 @@ const DENSITY = {han: 2.5, ko: 2.5};
 const JAPANESE_FORMS = /[焼丼鶏円込畑鰤揚麺]/g;
 // A long word is no surer sign than one of this length.
 const MAX_WORD_SIZE = 8;
-const OWN_LETTER_BONUS = 2;
-const PAIR_BONUS = 2;
+// What a language's own letter or a known pair of words adds.
+const BONUS = 2;
+const MIN_PART = 4;
+const STEM = 6;
 // Beside another script, Latin words are usually the menu's own translation.
 const MAX_LATIN_WEIGHT = 4;
 
@@ -34,15 +36,34 @@ const sizeOf = word =>
     ? Math.min(word.text.length, MAX_WORD_SIZE)
     : word.text.length * (DENSITY[familyOf(word)] ?? 1);
 
+const holds = (known, start) => known[start[0]]?.includes(` ${start}`);
+
 const familiarity = (clue, known) => {
-  if (known.includes(` ${clue} `)) {
+  if (holds(known, `${clue} `)) {
     // Misread text is full of short words that exist in some language.
     return clue.length > 2 ? 1 : 0.5;
   }
-  if (clue.length > 4 && known.includes(` ${clue.slice(0, -1)}`)) {
-    return 0.5;
+  // The word may have another ending, or go on as a compound.
+  if (
+    clue.length > 4 &&
+    holds(known, clue.slice(0, Math.min(clue.length - 1, STEM)))
+  ) {
+    return 0.7;
   }
-  return clue.length > 5 && known.includes(` ${clue.slice(0, 4)} `) ? 0.3 : 0;
+  const startsWithWord = [4, 5].some(
+    length => clue.length > length && holds(known, `${clue.slice(0, length)} `),
+  );
+  return startsWithWord ? 0.4 : 0;
+};
+
+/** "Tomatensuppe" starts like a word of many languages, and ends like a German one. */
+const hasKnownEnd = (text, known) => {
+  for (let at = MIN_PART; at <= text.length - MIN_PART; at++) {
+    if (holds(known, `${clueOf(text.slice(at))} `)) {
+      return true;
+    }
+  }
+  return false;
 };
 
 const recentWords = boundedCache(4000);
@@ -52,19 +73,18 @@ const scoresOf = word =>
   recentWords(word.text, () => {
     const clue = clueOf(word.text);
     const spelling = [...word.text.toLowerCase()];
-    return clues.alphabets[word.script].map(({known, letters = ''}) => {
-      const marked = spelling.some(letter => letters.includes(letter));
-      return (
+    return clues.alphabets[word.script].map(
+      ({known, letters = '', compounds}) =>
         sizeOf(word) * familiarity(clue, known) +
-        (marked ? OWN_LETTER_BONUS : 0)
-      );
-    });
+        (spelling.some(letter => letters.includes(letter)) ? BONUS : 0) +
+        (compounds && hasKnownEnd(word.text, known) ? 2 * BONUS : 0),
+    );
   });
 
 const pairScoresOf = (clue, alphabet) =>
   recentWords(clue, () =>
     clues.alphabets[alphabet].map(({known}) =>
-      known.includes(` ${clue} `) ? PAIR_BONUS : 0,
+      holds(known, `${clue} `) ? BONUS : 0,
     ),
   );
 

@@ -6,6 +6,8 @@ const emptyGroup = () => ({qualities: [], unknown: [], notes: []});
 
 export const isNoun = piece => ['dish', 'food', 'part'].includes(piece?.role);
 
+const isASauce = ({text}) => /(?:sauce|dressing)$/.test(text);
+
 const listOf = texts =>
   texts.length > 1
     ? `${texts.slice(0, -1).join(', ')} and ${lastOf(texts)}`
@@ -54,7 +56,7 @@ const joined = (whole, part, link) => ({
 
 /** Which neighbour a part belongs to: "before", "after" or neither. */
 const ownerOfPart = (before, part, after, headFirst) => {
-  const isSauce = part.text === 'sauce';
+  const isSauce = isASauce(part);
   const fitsBefore =
     before &&
     !part.link &&
@@ -63,7 +65,11 @@ const ownerOfPart = (before, part, after, headFirst) => {
     return 'after';
   }
   const fitsAfter =
-    after && !after.link && (after.role === 'food' || (isSauce && headFirst));
+    after &&
+    !after.link &&
+    !isASauce(after) &&
+    (after.role === 'food' ||
+      (headFirst && (isSauce || after.role === 'part')));
   if (fitsAfter && (headFirst || !fitsBefore)) {
     return 'after';
   }
@@ -114,8 +120,7 @@ const formsCompound = (head, others, headFirst, endsInMethod) => {
     return false;
   }
   if (head.role === 'dish') {
-    const standsApart = group =>
-      group.described || group.text.endsWith('sauce');
+    const standsApart = group => group.described || isASauce(group);
     return !headFirst || others[0].link === 'of' || !others.some(standsApart);
   }
   if (others.some(group => group.link === 'and')) {

@@ -32,7 +32,7 @@ const makesSense = spans => {
   if (foods.some(span => span.weight >= UNMISTAKABLE_WEIGHT)) {
     return share > 0.22;
   }
-  return share > (foods.length ? 0.34 : 0.7);
+  return share > (foods.length ? 0.3 : 0.7);
 };
 
 const isStray = span =>

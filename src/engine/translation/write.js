@@ -18,12 +18,13 @@ const phrase = (terms, {headFirst, linker, space}) => {
   const textsOf = test => terms.filter(test).map(term => term.text);
   const isNoun = ({role}) => role && role !== 'trait';
   const nouns = textsOf(isNoun).reverse();
-  const counts = textsOf(({text}) => /^\d+$/.test(text));
-  const rest = textsOf(term => !isNoun(term) && !counts.includes(term.text));
+  const isCount = ({text}) => /^\d+$/.test(text);
+  const names = textsOf(term => !term.role && !isCount(term));
+  const traits = textsOf(({role}) => role === 'trait');
   const compound = nouns.length
     ? [join(nouns, linker ? ` ${linker} ` : space)]
     : [];
-  return join([...counts, ...compound, ...rest], space);
+  return join([...textsOf(isCount), ...compound, ...names, ...traits], space);
 };
 
 /** Makes one term of "chicken and leek" before "skewer", and of "hot and sour". */
