@@ -41,7 +41,7 @@ test('sideways, transparent, grey and WebP photos read like any other', async ({
     ]);
     await button(page, 'Back').click();
   }
-  await expect(page.getByText('5 scans left today')).toBeVisible();
+  await expect(page.getByText('5 scans left')).toBeVisible();
 });
 
 test('a bad file gets its own message and uses no scan', async ({openApp}) => {
@@ -62,5 +62,5 @@ test('a bad file gets its own message and uses no scan', async ({openApp}) => {
     await expect(page.getByText(message)).toBeVisible();
     await button(page, 'Back to Scanner').click();
   }
-  await expect(page.getByText('10 scans left today')).toBeVisible();
+  await expect(page.getByText('10 scans left')).toBeVisible();
 });

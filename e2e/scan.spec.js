@@ -79,7 +79,7 @@ test('acceptance 7: the eleventh scan of a day opens the Paywall and saves nothi
     camera: await tagClip('฿380'),
     records: {usage: [{day, scansUsed: 10}]},
   });
-  await expect(page.getByText('0 scans left today')).toBeVisible();
+  await expect(page.getByText('0 scans left')).toBeVisible();
   await shutter(page).click();
   await expect(page.getByText(/used today’s free scans/)).toBeVisible();
   await button(page, 'Back').click();

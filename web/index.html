@@ -8,7 +8,7 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="referrer" content="no-referrer" />
     <title>Price Scanner</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="./icon.svg" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

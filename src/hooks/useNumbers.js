@@ -19,7 +19,8 @@ export const useNumbers = () => {
       number: (value, minDecimals) =>
         formatNumber(value, separators, minDecimals),
       parse: text => parseTypedNumber(text, separators),
-      typed: value => toTypedNumber(value, separators),
+      typed: (value, minDecimals) =>
+        toTypedNumber(value, separators, minDecimals),
     }),
     [separators],
   );

@@ -37,7 +37,10 @@ export const Tabs = ({navigation}) => {
         title: strings.tabs[route.name],
         tabBarIcon: iconOf(route),
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: typography.tab,
+        tabBarLabelStyle: [
+          typography.tab,
+          {maxWidth: 80, marginHorizontal: -5},
+        ],
         tabBarAllowFontScaling: false,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.muted,

@@ -16,7 +16,8 @@ export const typography = {
   label: font('Medium', 15, 22),
   caption: font('Regular', 13, 19),
   tag: font('Medium', 12, 18),
-  tab: font('Medium', 11, 16),
+  // Five labels share one row, so they keep their size, as in the system's own tab bars.
+  tab: {...font('Medium', 11), fontSize: 11, lineHeight: 16},
   chip: font('Bold', 14, 20),
   money: font('Bold', 18, 26),
   rate: font('Bold', 24, 34),

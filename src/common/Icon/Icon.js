@@ -1,5 +1,8 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
+import {StyleSheet} from 'react-native';
 import {useColors} from 'theme';
+
+const styles = StyleSheet.create({icon: {flexShrink: 0}});
 
 /** Decoration only: whatever holds an icon carries the accessibility label. */
 export const Icon = ({name, size = 22, tone = 'text', color}) => {
@@ -7,6 +10,7 @@ export const Icon = ({name, size = 22, tone = 'text', color}) => {
   return (
     <MaterialDesignIcons
       aria-hidden
+      style={styles.icon}
       name={name}
       size={size}
       color={color ?? colors[tone]}

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {currencyInfo} from 'engine/money/currencies';
 import {useNumbers} from 'hooks/useNumbers';
 import strings from 'localization';
 import {space} from 'theme';
@@ -16,7 +17,12 @@ const styles = StyleSheet.create({row: {marginHorizontal: -space.lg}});
 /** Corrects one item. `onChange` gets {amount, currency} or {removed: true}. */
 export const PriceEditor = ({item, onChange, onClose}) => {
   const numbers = useNumbers();
-  const [typed, setTyped] = useState(numbers.typed(item.amount));
+  const [typed, setTyped] = useState(
+    numbers.typed(
+      item.amount,
+      Number.isInteger(item.amount) ? 0 : currencyInfo(item.currency).digits,
+    ),
+  );
   const [currency, setCurrency] = useState(item.currency);
   const {value: amount, error} = numbers.parse(typed);
   const finish = change => {

@@ -42,7 +42,7 @@ const useTranslated = scan => {
 };
 
 /** A scan's picture, prices and other text. With `onEdit` and `onCorrect` it can be corrected. */
-export const ScanView = ({scan, uri, onEdit, onCorrect, children}) => {
+export const ScanView = ({scan, uri, onEdit, onCorrect, action, children}) => {
   const styles = useStyles();
   const numbers = useNumbers();
   const wordsOf = usePriceText(scan.targetCurrency);
@@ -55,13 +55,19 @@ export const ScanView = ({scan, uri, onEdit, onCorrect, children}) => {
       format(parseISO(scan.rateDate), 'd MMM yyyy'),
     );
   const sections = [
-    {key: 'items', title: text.prices(items.length), note: rate, data: items},
+    {
+      key: 'items',
+      title: text.prices(items.length),
+      note: rate,
+      action,
+      data: items,
+    },
     {
       key: 'lines',
       title: text.otherText,
       data: lines.filter(line => !line.inItem),
     },
-  ].filter(section => section.data.length > 0);
+  ].filter(section => section.data.length > 0 || section.action);
 
   return (
     <SectionList
@@ -85,7 +91,10 @@ export const ScanView = ({scan, uri, onEdit, onCorrect, children}) => {
       }
       renderSectionHeader={({section}) => (
         <View style={styles.section}>
-          <Heading>{section.title}</Heading>
+          <View style={styles.marks}>
+            <Heading>{section.title}</Heading>
+            {section.action}
+          </View>
           {section.note && <Caption>{section.note}</Caption>}
         </View>
       )}

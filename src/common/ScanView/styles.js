@@ -16,7 +16,7 @@ export const useStyles = themedStyles(colors => ({
     top: space.sm,
     backgroundColor: overlay.glass,
   },
-  section: {paddingTop: space.lg, paddingBottom: space.sm},
+  section: {paddingTop: space.sm, paddingBottom: space.sm},
   entry: {
     minHeight: 56,
     justifyContent: 'center',

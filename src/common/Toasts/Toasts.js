@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {useSelector} from 'react-redux';
@@ -42,5 +42,10 @@ export const Toasts = () => {
       AccessibilityInfo.announceForAccessibility(toast.text);
     }
   }, [toast]);
-  return <Toast config={config} topOffset={top + space.sm} />;
+  // A toast lies over the header, whose buttons must still answer.
+  return (
+    <View pointerEvents="none" style={StyleSheet.absoluteFill}>
+      <Toast config={config} topOffset={top + space.sm} />
+    </View>
+  );
 };

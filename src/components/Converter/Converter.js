@@ -8,13 +8,14 @@ import {PairChip} from 'common/PairChip/PairChip';
 import {MissingRates} from 'common/RatesAge/MissingRates';
 import {RatesAge} from 'common/RatesAge/RatesAge';
 import {Screen} from 'common/Screen/Screen';
-import {Caption, Money} from 'common/Text/Text';
+import {Caption} from 'common/Text/Text';
 import {convert, crossRate} from 'engine/money/convert';
 import {currencyInfo} from 'engine/money/currencies';
 import {useNumbers} from 'hooks/useNumbers';
 import strings from 'localization';
 import {selectRateTable} from 'store/rates/selectors';
 import {selectActivePair} from 'store/settings/selectors';
+import {Result} from './Result';
 import {useStyles} from './styles';
 
 const text = strings.converter;
@@ -57,13 +58,9 @@ export const Converter = () => {
         />
         <View style={styles.result}>
           <Caption>{text.resultIn(currencyInfo(to).name)}</Caption>
-          <Money
-            testID="converted"
-            aria-live="polite"
-            variant="moneyLarge"
-            tone="accent">
-            {converted === null ? '—' : numbers.money(converted, to)}
-          </Money>
+          <Result
+            text={converted === null ? '—' : numbers.money(converted, to)}
+          />
           {rate !== null && (
             <Caption>{text.rate(pair, numbers.rate(rate))}</Caption>
           )}

@@ -3,9 +3,8 @@ import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {Banner} from 'common/Banner/Banner';
 import {Button} from 'common/Button/Button';
-import {RowGroup} from 'common/Card/Card';
 import {ConfirmDialog} from 'common/ConfirmDialog/ConfirmDialog';
-import {CurrencyRow} from 'common/CurrencyPicker/CurrencyPicker';
+import {CurrencySheet} from 'common/CurrencyPicker/CurrencyPicker';
 import {OtherCurrency} from 'common/OtherCurrency/OtherCurrency';
 import {Placard, Waiting} from 'common/Placard/Placard';
 import {PriceEditor} from 'common/PriceEditor/PriceEditor';
@@ -44,6 +43,7 @@ const OpenScan = ({draft, navigation}) => {
   const dispatch = useDispatch();
   const scan = useSelector(selectOpenScan);
   const [editing, setEditing] = useState(null);
+  const [choosing, setChoosing] = useState(false);
   const [leaving, setLeaving] = useState(null);
   usePreventRemove(
     draft.corrections.length > 0 && draft.save === 'unsaved',
@@ -64,7 +64,14 @@ const OpenScan = ({draft, navigation}) => {
         scan={scan}
         uri={draft.picture.uri}
         onEdit={setEditing}
-        onCorrect={correct}>
+        onCorrect={correct}
+        action={
+          <Button
+            kind="plain"
+            title={text.changeSource}
+            onPress={() => setChoosing(true)}
+          />
+        }>
         {draft.status === 'done' && scan.items.length === 0 && (
           <Banner icon="magnify" text={text.noPrices} />
         )}
@@ -74,14 +81,15 @@ const OpenScan = ({draft, navigation}) => {
           pair={draft.pair}
           onSwitch={chooseSource}
         />
-        <RowGroup>
-          <CurrencyRow
-            title={text.changeSource}
-            value={draft.pair.from}
-            onChange={chooseSource}
-          />
-        </RowGroup>
       </ScanView>
+      {choosing && (
+        <CurrencySheet
+          title={text.changeSource}
+          selected={draft.pair.from}
+          onPick={chooseSource}
+          onClose={() => setChoosing(false)}
+        />
+      )}
       {editing && (
         <PriceEditor
           item={editing}

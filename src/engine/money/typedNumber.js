@@ -56,5 +56,8 @@ export const parseTypedNumber = (typed, separators = PLAIN_SEPARATORS) => {
 };
 
 /** Text for an input field that `parseTypedNumber` reads back as the same value. */
-export const toTypedNumber = (value, separators = PLAIN_SEPARATORS) =>
-  formatNumber(value, {...separators, group: ''});
+export const toTypedNumber = (
+  value,
+  separators = PLAIN_SEPARATORS,
+  minDecimals,
+) => formatNumber(value, {...separators, group: ''}, minDecimals);

@@ -8,7 +8,7 @@ export const scanner = {
   torch: 'Torch',
   zoom: factor => `${factor}×`,
   zoomLabel: factor => `Zoom, now ${factor} times`,
-  scansLeft: count => `${counted(count, 'scan')} left today`,
+  scansLeft: count => `${counted(count, 'scan')} left`,
   starting: 'Getting ready…',
   hint: {
     dark: 'Too dark to read. Find more light.',

@@ -87,7 +87,7 @@ describe('the result', () => {
     await press('Back');
     expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
     await press('Leave');
-    expect(screen.getByText('9 scans left today')).toBeOnTheScreen();
+    expect(screen.getByText('9 scans left')).toBeOnTheScreen();
   });
 
   test('a guess says so, and one tap corrects it', async () => {
