@@ -5,6 +5,10 @@ const build = `--outDir ../.cache/e2e-${port}`;
 
 module.exports = defineConfig({
   testDir: 'e2e',
+  projects: [
+    {name: 'tests', testMatch: '*.spec.js'},
+    {name: 'timings', testMatch: '*.bench.js'},
+  ],
   globalSetup: './e2e/support/installBrowser.js',
   outputDir: `test-results/${port}`,
   timeout: 90000,

@@ -21,7 +21,6 @@ export const typography = {
   chip: font('Bold', 14, 20),
   money: font('Bold', 18, 26),
   rate: font('Bold', 24, 34),
-  moneyLarge: font('Bold', 32, 44),
   // A line height makes iOS clip the text of an input.
   input: font('Medium', 17),
   inputLarge: font('SemiBold', 28),
