@@ -46,7 +46,7 @@ const NOT_A_DISH =
   /\b(?:fig\.|idiom|slang|lit\.|variant of|see |abbr|surname|sb|sth|one's)|[^\w\s()'-]/;
 // English words that name a food only some of the time: traffic jam, bubble wrap, fuel oil.
 const AMBIGUOUS =
-  /^(?:to|if) |\b(?:of|in)\b|\b(?:jam|sage|roll|wrap|dressing|oil|water|nut|orange|mandarin|pigeon|frog|goose|chips|ice|sole|ham|turkey|plum|lime|mint|perch|pie|sugar|skewer|toast|curry|rum|gin|pepper)s?$/i;
+  /^(?:to|if) |\b(?:of|in)\b|\b(?:date|jam|sage|roll|wrap|dressing|oil|water|nut|orange|mandarin|pigeon|frog|goose|chips|ice|sole|ham|turkey|plum|lime|mint|perch|pie|sugar|skewer|toast|curry|rum|gin|pepper)s?$/i;
 const MAX_GLOSS_WORDS = 5;
 
 /**

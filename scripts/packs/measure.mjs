@@ -1,13 +1,16 @@
 // Prints each pack's size, load time and time per line. Run it with node --jitless, as Hermes has no JIT.
 import {readFileSync} from 'node:fs';
+import {createRequire} from 'node:module';
 import {detectLanguages} from '../../src/engine/translation/detect.js';
 import manifest from '../../src/engine/translation/generated/manifest.js';
 import {openPack, translateLine} from '../../src/engine/translation/index.js';
-import {fromRoot, packageData} from '../lib/files.mjs';
+import {fromRoot} from '../lib/files.mjs';
 import {readConcepts} from './glossary.mjs';
 
 // react-native-fs hands a file over as base64, and decodes it with this package.
-const {Buffer: PhoneBuffer} = packageData('buffer/');
+const {Buffer: PhoneBuffer} = createRequire(
+  fromRoot('node_modules/@dr.pogodin/react-native-fs/package.json'),
+)('buffer/');
 const LINES = 200;
 
 const cpuMs = work => {

@@ -4,10 +4,13 @@ import {fold} from './spelling.js';
 export const clueOf = word => fold(word).slice(0, 9);
 
 /** Clues for neighbouring words, which tell Portuguese "caldo verde" from Spanish. */
-export const pairCluesOf = words =>
-  words
-    .slice(1)
-    .map(
-      (word, i) =>
-        `${fold(words[i].text).slice(0, 3)}-${fold(word.text).slice(0, 3)}`,
-    );
+export const pairCluesOf = words => {
+  const starts = words.map(word => fold(word.text).slice(0, 3));
+  return (
+    starts
+      .slice(1)
+      .map((start, i) => `${starts[i]}-${start}`)
+      // Three languages put "de" between any two nouns.
+      .filter(pair => !/^de-|-de$/.test(pair))
+  );
+};

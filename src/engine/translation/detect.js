@@ -1,7 +1,7 @@
 // Tells each line's language from its page and the currency. A language that is not spoken
 // where the currency is used needs plain evidence, since misread text resembles anything.
 import {boundedCache} from './boundedCache.js';
-import {distinct, evidenceOf, maxBy, sum} from './evidence.js';
+import {UNREADABLE, distinct, evidenceOf, maxBy, sum} from './evidence.js';
 import clues from './generated/clues.js';
 import {isSpokenWith} from './regions.js';
 
@@ -79,7 +79,7 @@ const familyLanguages = (lines, family, currency) => {
   }
   const language =
     family === 'han' ? chineseOrJapanese(lines, currency) : family;
-  return lines.map(() => language);
+  return lines.map(() => (language === UNREADABLE ? null : language));
 };
 
 const recentLines = boundedCache(1000);

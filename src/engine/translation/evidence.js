@@ -15,9 +15,12 @@ const MAX_WORD_SIZE = 8;
 // What a language's own letter or a known pair of words adds.
 const BONUS = 2;
 const MIN_PART = 4;
-const STEM = 6;
+const PART_WEIGHT = 0.9;
 // Beside another script, Latin words are usually the menu's own translation.
 const MAX_LATIN_WEIGHT = 4;
+
+/** The family of text that the recogniser saw but could not read. */
+export const UNREADABLE = 'unreadable';
 
 export const sum = (list, valueOf) =>
   list.reduce((total, item) => total + valueOf(item), 0);
@@ -44,16 +47,13 @@ const familiarity = (clue, known) => {
     return clue.length > 2 ? 1 : 0.5;
   }
   // The word may have another ending, or go on as a compound.
-  if (
-    clue.length > 4 &&
-    holds(known, clue.slice(0, Math.min(clue.length - 1, STEM)))
-  ) {
-    return 0.7;
+  for (let length = clue.length - 1; length >= MIN_PART; length--) {
+    const mayGoOn = length > MIN_PART || length === clue.length - 1;
+    if (holds(known, clue.slice(0, length) + (mayGoOn ? '' : ' '))) {
+      return (PART_WEIGHT * length) / clue.length;
+    }
   }
-  const startsWithWord = [4, 5].some(
-    length => clue.length > length && holds(known, `${clue.slice(0, length)} `),
-  );
-  return startsWithWord ? 0.4 : 0;
+  return 0;
 };
 
 /** "Tomatensuppe" starts like a word of many languages, and ends like a German one. */
@@ -93,7 +93,10 @@ const sizesByFamily = (wording, words) => {
   for (const word of words) {
     sizes.set(familyOf(word), (sizes.get(familyOf(word)) ?? 0) + sizeOf(word));
   }
-  for (const [language, pattern] of Object.entries(OTHER_SCRIPTS)) {
+  for (const [language, pattern] of [
+    ...Object.entries(OTHER_SCRIPTS),
+    [UNREADABLE, /\ufffd+/g],
+  ]) {
     const letters = wording.match(pattern);
     if (letters) {
       sizes.set(language, letters.join('').length);

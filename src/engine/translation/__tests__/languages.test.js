@@ -8,6 +8,7 @@ describe('with no pack yet, the right one is offered', () => {
   it.each([
     ['es', 'EUR', ['Gambas al ajillo 12,00', 'Tortilla de patatas 8,00']],
     ['pt', 'EUR', ['Caldo verde 3,50']],
+    ['pt', 'EUR', ['Filetes de pescada']],
     ['it', 'CHF', ['Spaghetti alle vongole 24.–']],
     ['fr', 'CHF', ['Filets de perche, frites 32.–']],
     ['de', 'EUR', ['Schweinshaxe mit Sauerkraut']],
@@ -64,6 +65,11 @@ it.each([
     'a row of stars read as characters',
     'AUD',
     ['本本本本本本本本本本本本本', 'BANANA', 'TOTAL CASH'],
+  ],
+  [
+    'brand names beside unreadable text',
+    'RUB',
+    ['bola KIWI', '\ufffd'.repeat(60)],
   ],
   ['prices alone', 'JPY', ['¥380']],
   ['an empty page', 'JPY', []],
