@@ -7,6 +7,7 @@ import {
 } from '../src/testing/records.js';
 import {startRateServer} from './support/rateServer.js';
 import {button, expect, openTab, test as base} from './support/test.js';
+import {addPair, pairCards, stored} from './support/watchlist.js';
 
 const usdJpy = rate => ({USD: 1, JPY: rate});
 
@@ -23,14 +24,14 @@ const keepNotifications = () => {
 
 const test = base.extend({
   // eslint-disable-next-line no-empty-pattern
-  server: async ({}, use) => {
+  server: async ({}, provide) => {
     const server = await startRateServer(usdJpy(148));
-    await use(server);
+    await provide(server);
     server.close();
   },
   // The Watchlist, after a launch that has fetched the server's rates.
-  openWatchlist: ({openApp, server}, use) =>
-    use(async (records, {before, ...options} = {}) => {
+  openWatchlist: ({openApp, server}, provide) =>
+    provide(async (records, {before, ...options} = {}) => {
       const page = await openApp({
         records: {rates: null, ...records},
         ratesUrl: server.url,
@@ -51,39 +52,7 @@ const notices = page =>
     window.notices.map(({title, body, tag}) => ({title, body, tag})),
   );
 
-const stored = (page, key) =>
-  page.evaluate(
-    name =>
-      new Promise(resolve => {
-        indexedDB.open('price-scanner').onsuccess = ({target}) => {
-          const read = target.result
-            .transaction('entries')
-            .objectStore('entries')
-            .get(name);
-          read.onsuccess = () => resolve(JSON.parse(read.result ?? 'null'));
-        };
-      }),
-    key,
-  );
-
-const pairCards = page => page.getByTestId(/^pair-[A-Z]{3}-/);
 const showAlerts = page => page.getByRole('radio', {name: /^Alerts/}).click();
-
-const addPair = async (page, from, to) => {
-  await button(page, 'Add pair').click();
-  for (const [side, code] of [
-    [/^From/, from],
-    [/^To /, to],
-  ]) {
-    await button(page, side).click();
-    await page.getByLabel(/^Search/).fill(code);
-    await page
-      .getByRole('dialog')
-      .getByRole('button', {name: `(${code})`})
-      .click();
-  }
-  await button(page, 'Add to watchlist').click();
-};
 
 test('acceptance 8: a fourth pair opens the Paywall, and is added after a purchase', async ({
   openWatchlist,

@@ -23,7 +23,7 @@ export const Advice = ({draft}) => {
         <Banner
           icon="swap-horizontal"
           text={text.inverted(pair)}
-          action={text.use(inverse)}
+          action={text.swap}
           onAction={() => update({pair: inverse})}
         />
       )}
@@ -32,7 +32,7 @@ export const Advice = ({draft}) => {
           tone="muted"
           icon="swap-horizontal"
           text={text.tiny(pair, numbers.rate(1 / rate))}
-          action={text.use(inverse)}
+          action={text.swap}
           onAction={() => update({pair: inverse, ...invertCondition(draft)})}
         />
       )}

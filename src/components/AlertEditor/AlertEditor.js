@@ -39,6 +39,8 @@ export const AlertEditor = ({navigation, route}) => {
     submitted.target === target &&
     submitted.direction === direction;
   const deleted = existing && !saved;
+  // Before the effect below, so that it has let go by the time that one closes the screen.
+  usePreventRemove(changed && !deleted, ({data}) => setLeaving(data.action));
   useEffect(() => {
     if (stored) {
       dispatch(toastShown({type: 'success', text: text.saved}));
@@ -47,7 +49,6 @@ export const AlertEditor = ({navigation, route}) => {
       close();
     }
   }, [close, deleted, dispatch, stored]);
-  usePreventRemove(changed && !deleted, ({data}) => setLeaving(data.action));
 
   const save = () => {
     setTried(true);

@@ -22,9 +22,10 @@ const UNFINISHED = ['empty', 'zero'];
 
 const QuickTargets = ({draft}) => {
   const styles = useStyles();
-  return (
+  const steps = quickTargets(draft.rate);
+  return steps.length === 0 ? null : (
     <View style={styles.quick}>
-      {quickTargets(draft.rate).map(({percent, direction, target}) => {
+      {steps.map(({percent, direction, target}) => {
         const chosen = target === draft.target && direction === draft.direction;
         return (
           <Touchable

@@ -23,7 +23,11 @@ export const LastCheck = () => {
   const last = useSelector(selectLastRefresh);
   const refreshing = useSelector(selectRefreshing);
   const sample = useSelector(selectSnapshot)?.source === 'sample';
-  const troubled = last && last.outcome !== 'complete';
+  const troubled = last && last.outcome !== 'complete' && !refreshing;
+  const outcome =
+    sample && !troubled
+      ? strings.rates.sample
+      : strings.rates.outcome[last?.outcome];
   const tone = troubled ? 'warning' : 'muted';
   return (
     <View style={styles.check}>
@@ -37,11 +41,9 @@ export const LastCheck = () => {
           <Caption tone="text">
             {last ? strings.rates.lastRefresh(last.at, now) : text.neverChecked}
           </Caption>
-          {last && (
+          {(last || refreshing) && (
             <Caption tone={tone}>
-              {sample && !troubled
-                ? strings.rates.sample
-                : strings.rates.outcome[last.outcome]}
+              {refreshing ? text.checking : outcome}
             </Caption>
           )}
         </View>

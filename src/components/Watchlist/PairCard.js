@@ -8,7 +8,7 @@ import {Icon} from 'common/Icon/Icon';
 import {Pill} from 'common/Pill/Pill';
 import {Sparkline} from 'common/RateChart/Sparkline';
 import {RateNow} from 'common/RateNow/RateNow';
-import {Heading} from 'common/Text/Text';
+import {Caption, Heading} from 'common/Text/Text';
 import {Touchable} from 'common/Touchable/Touchable';
 import {findPair} from 'engine/alerts/pairs';
 import {usePairRate} from 'hooks/usePairRate';
@@ -23,6 +23,9 @@ const text = strings.watchlist;
 
 const AlertCounts = ({pairId}) => {
   const alerts = useSelector(state => selectAlertsOfPair(state, pairId));
+  if (alerts.length === 0) {
+    return <Caption>{text.noAlerts}</Caption>;
+  }
   return ['triggered', 'active', 'paused'].map(state => {
     const count = alerts.filter(alert => alert.state === state).length;
     return (

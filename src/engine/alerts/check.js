@@ -1,8 +1,10 @@
 import Big from 'big.js';
-import {crossRate} from '../money/convert.js';
 
 // Floating point errs a million times less than this, so only a nearer miss needs decimals.
 const NEAR = 1e-9;
+
+// Rounding off the float's noise gives 150 for 150.12 / 1.0008, far cheaper than long division.
+const quotient = (a, b) => Number((a / b).toPrecision(14));
 
 /** Whether the pair's rate is at or past the target, exactly. Both rates must be present. */
 export const isMet = ({direction, target}, rates, {from, to}) => {
@@ -24,17 +26,16 @@ export const findHits = (alerts, pairs, rates) => {
       .filter(({from, to}) => rates[from] && rates[to])
       .map(pair => [pair.id, pair]),
   );
-  const pairRates = new Map();
-  const hits = [];
-  for (const alert of alerts) {
-    const pair = alert.state === 'active' && priced.get(alert.pairId);
-    if (pair && isMet(alert, rates, pair)) {
-      if (!pairRates.has(pair)) {
-        pairRates.set(pair, crossRate(rates, pair.from, pair.to));
-      }
-      const {id, arming} = alert;
-      hits.push({id, arming, pair, rate: pairRates.get(pair)});
-    }
-  }
-  return hits;
+  return alerts
+    .filter(alert => alert.state === 'active' && priced.has(alert.pairId))
+    .filter(alert => isMet(alert, rates, priced.get(alert.pairId)))
+    .map(({id, arming, pairId}) => {
+      const pair = priced.get(pairId);
+      return {
+        id,
+        arming,
+        pair,
+        rate: quotient(rates[pair.to], rates[pair.from]),
+      };
+    });
 };

@@ -42,6 +42,7 @@ export const alerts = {
   empty:
     'Name your rate and get a notification when it is reached. No account needed.',
   check: 'Check now',
+  checking: 'Checking…',
   neverChecked: 'Not checked yet',
   notifications: {
     denied: 'Notifications are off, so triggered alerts show only here.',
@@ -82,15 +83,14 @@ export const alertEditor = {
   },
   distance: (up, percent) =>
     `The rate has to ${up ? 'rise' : 'fall'} ${percent} to get there.`,
-  met: 'This target is already met. The alert will fire at the next check, not when you save.',
-  metWhilePaused:
-    'This target is already met. Once resumed, the alert will fire at the next check.',
-  flip: direction => `Switch to ${direction}`,
+  met: 'Already met. It will fire at the next check, not when you save.',
+  metWhilePaused: 'Already met. Once resumed, it will fire at the next check.',
+  flip: direction => `Use ${direction}`,
   inverted: ({from, to}) =>
     `That looks like a rate for ${to} → ${from}, not ${from} → ${to}.`,
   tiny: ({from, to}, inverse) =>
-    `This rate is too small for a precise target. The other way round, 1 ${to} = ${inverse} ${from}.`,
-  use: pair => `Use ${currency.pair(pair)}`,
+    `This rate is too small for a precise target. The other way round, 1\u00a0${to} is ${inverse}\u00a0${from}.`,
+  swap: 'Swap',
   reached: (count, total, day) =>
     `The target was met on ${count} of these ${counted(total, 'published day')}, last on ${shortDay(day)}.`,
   neverReached: total =>

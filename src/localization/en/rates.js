@@ -59,9 +59,9 @@ export const rates = {
   never: 'Rates have not been fetched yet.',
   lastRefresh: (instant, now) => `Last checked ${moment(instant, now)}`,
   outcome: {
-    complete: 'Rates are up to date.',
+    complete: 'The latest rates arrived.',
     partial:
-      'Major currencies are up to date. The others did not arrive and keep their earlier rates.',
+      'Only the major currencies arrived. The others keep their earlier rates.',
     outdated: 'The service sent older rates, so the saved ones were kept.',
     offline: 'The rate service could not be reached.',
     timeout: 'The rate service took too long to answer.',

@@ -18,6 +18,7 @@ export const watchlist = {
   setAlert: 'Set alert',
   setAlertFor: ({from, to}) => `Set alert for ${from} to ${to}`,
   alertCount: (count, state) => `${count} ${state}`,
+  noAlerts: 'No alerts',
   inUse: 'In use',
   readOnly: 'Read-only',
   unlock: 'Unlock',

@@ -21,6 +21,8 @@ const slice = createSlice({
       ...state,
       snapshot,
       history,
+      // This stands if the process dies before the refresh has ended.
+      lastRefresh: {at: snapshot.fetchedAt, outcome: 'partial'},
     }),
     refreshEnded: (state, {payload}) => {
       state.refreshing = false;
