@@ -14,6 +14,8 @@ export const createOcr = ({ort, loadModel, manifest, threads}) => {
   const sessions = new Map();
   const options = {
     intraOpNumThreads: threads,
+    // Shapes differ from run to run, and an arena per model would keep each one's largest.
+    enableCpuMemArena: false,
     enableMemPattern: false,
     extra: {session: {intra_op: {allow_spinning: '0'}}},
   };

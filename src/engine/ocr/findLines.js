@@ -16,16 +16,12 @@ const looksLikeTag = (lines, frame) =>
       mayBeNumber(quad) && isLarge(quad, frame) && /\d/.test(text),
   );
 
-/**
- * Finds a frame's lines and reads them well enough for prices. `pixels` is the size at which the
- * detector sees it, and a `quick` reading uses the tiny model alone and detects only once.
- */
-export const findLines = async (ocr, frame, {currency, pixels, quick}) => {
-  const read = quads => readLines(ocr, frame, quads, {currency, quick});
-  let lines = await read(await ocr.detect(frame, {pixels}));
+/** Looks again where the detector is known to go wrong. Lines that stay are the same objects. */
+export const mendLines = async (ocr, frame, found, {currency}) => {
+  const read = quads => readLines(ocr, frame, quads, {currency});
 
-  const rows = rowsOfColumns(lines);
-  lines = [...without(lines, rows.replaced), ...(await read(rows.quads))];
+  const rows = rowsOfColumns(found);
+  let lines = [...without(found, rows.replaced), ...(await read(rows.quads))];
 
   const splits = splitNumbers(lines);
   for (const [i, line] of (
@@ -40,12 +36,19 @@ export const findLines = async (ocr, frame, {currency, pixels, quick}) => {
     }
   }
 
-  if (!quick && looksLikeTag(lines, frame)) {
+  if (looksLikeTag(lines, frame)) {
     const distant = await ocr.detect(frame, {pixels: DISTANT_PIXELS});
     const numbers = distant.filter(
       quad => isLarge(quad, frame) && mayBeNumber(quad),
     );
     lines = withLargePrint(lines, await read(numbers));
   }
+  return lines;
+};
+
+/** Finds a frame's lines and reads them well enough for prices. */
+export const findLines = async (ocr, frame, options) => {
+  const found = await readLines(ocr, frame, await ocr.detect(frame), options);
+  const lines = await mendLines(ocr, frame, found, options);
   return lines.filter(({text, script}) => text.trim() || script);
 };
