@@ -28,15 +28,17 @@ const jpegOf = ({width, height, data}) =>
 
 /**
  * A clip that Chromium plays in a loop at 30 frames a second. Each shot shows its `svg` for
- * `frames` frames, at `pose(index)`.
+ * `frames` frames at `pose(index)`, and does so `times` times.
  */
 export const clip = async (shots, size = PORTRAIT) => {
   const jpegs = [];
-  for (const {svg, frames = 8, pose = handHeld} of shots) {
+  for (const {svg, frames = 8, times = 1, pose = handHeld} of shots) {
     const picture = await pictureOf(svg);
+    const shot = [];
     for (let index = 0; index < frames; index++) {
-      jpegs.push(await jpegOf(shoot(picture, pose(index), size)));
+      shot.push(await jpegOf(shoot(picture, pose(index), size)));
     }
+    jpegs.push(...Array(times).fill(shot).flat());
   }
   return save('mjpeg', Buffer.concat(jpegs));
 };

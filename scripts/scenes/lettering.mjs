@@ -1,6 +1,7 @@
 // Text as SVG outlines, so that a drawing needs no font of the system's.
 import {openSync} from 'fontkit';
 import {fromRoot} from '../lib/files.mjs';
+import {typeset} from '../lib/typeset.mjs';
 
 const FILES = {
   thai: '@expo-google-fonts/mitr/400Regular/Mitr_400Regular.ttf',
@@ -43,16 +44,10 @@ export const lettering = (
     within = Infinity,
   },
 ) => {
-  const face = fontFor(text, font);
-  const {glyphs, positions, advanceWidth} = face.layout(text);
-  const scale = Math.min(size / face.unitsPerEm, within / advanceWidth);
-  let pen = -ANCHORS[anchor] * advanceWidth;
-  const outlines = glyphs.map((glyph, i) => {
-    const {xOffset, yOffset, xAdvance} = positions[i];
-    const outline = glyph.path.translate(pen + xOffset, yOffset).toSVG();
-    pen += xAdvance;
-    return outline;
-  });
-  return `<path transform="translate(${x} ${y}) scale(${scale} ${-scale})" fill="${fill}"
-    stroke="${fill}" stroke-width="${weight / scale}" d="${outlines.join('')}"/>`;
+  const {svg, width} = typeset([{text, font: fontFor(text, font)}]);
+  const scale = Math.min(size, within / width);
+  const left = x - ANCHORS[anchor] * width * scale;
+  // The outlines are a hundred units to the em.
+  return `<g transform="translate(${left} ${y}) scale(${scale})" fill="${fill}"
+    stroke="${fill}" stroke-width="${(100 * weight) / scale}">${svg}</g>`;
 };

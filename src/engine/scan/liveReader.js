@@ -1,7 +1,5 @@
 // Frames in, steady chips out. docs/live-view.md describes the steps.
-import {readLabels, readLines} from '../ocr/index.js';
 import {boxAround} from '../ocr/quads.js';
-import {NO_VOTES, figuresOf} from '../tracking/ballot.js';
 import {interpret, showPrices} from '../tracking/chips.js';
 import {followTracks} from '../tracking/follow.js';
 import {createHinter} from '../tracking/hints.js';
@@ -14,29 +12,35 @@ import {
   wordsToRead,
 } from '../tracking/readingQueue.js';
 import {
-  addReading,
+  forgetReadings,
+  hasEmerged,
+  hasText,
   isDoubted,
   isInBlur,
   isLost,
   isPriced,
   renewPatch,
 } from '../tracking/track.js';
+import {createTrackReader} from '../tracking/trackReader.js';
 
 // A camera that is starting or stopping may give a frame of a few pixels.
 const LEAST_SIDE = 64;
 
 const isUnread = ({line}) => !line;
 
-const summarise = (tracks, now) => {
+const summarise = (tracks, frame, now) => {
   const priced = tracks.filter(isPriced);
   const isChanged = track => isDoubted(track) && !isInBlur(track, now);
   return {
-    hasPrices: priced.length > 0,
     isPriceChanged: priced.some(isChanged),
     isUnsure: tracks.some(
-      track => isLost(track, now) || track.verdict === 'clearer',
+      track =>
+        isLost(track, now) ||
+        track.verdict === 'clearer' ||
+        hasEmerged(track, frame),
     ),
-    isBlurred: priced.some(track => isInBlur(track, now)),
+    isBlurred:
+      priced.filter(track => isInBlur(track, now)).length > priced.length / 2,
     isBusy: tracks.some(isUnread),
   };
 };
@@ -57,6 +61,7 @@ const createView = (ocr, nextId) => {
   let tracks = [];
   // The last frame in which the tracks were where they are.
   let reference = null;
+  let needsMending = false;
   let page = null;
   let shown = [];
 
@@ -65,7 +70,7 @@ const createView = (ocr, nextId) => {
       frame,
       look === 'close' ? {} : {pixels: ROUGH_PIXELS},
     );
-    const merged = mergeDetection(tracks, quads, {look, now, nextId});
+    const merged = mergeDetection(tracks, quads, {frame, look, now, nextId});
     const unread = [...tracks, ...merged].filter(isUnread);
     lookout.record(
       look,
@@ -76,26 +81,34 @@ const createView = (ocr, nextId) => {
     reference = pyramid;
   };
 
-  const read = async (frame, due, currency) => {
-    const lines = await readLines(
-      ocr,
-      frame,
-      due.map(({quad}) => quad),
-      {currency},
-    );
-    const replaced = new Set(due.flatMap(({replaces}) => replaces));
-    due.forEach((track, i) => addReading(track, lines[i], frame, now));
-    tracks = tracks.filter(track => !replaced.has(track));
-  };
-
-  const readWords = async (frame, due, currency) => {
-    const lines = due.map(({line, quad}) => ({
-      ...line,
-      quad,
-      box: boxAround(quad),
-    }));
-    const better = await readLabels(ocr, frame, lines, {currency});
-    due.forEach((track, i) => (track.words = better[i]));
+  /** Does this frame's share of the reading, prices first. Tells whether there was any. */
+  const readShare = async (frame, look, {currency, labels}) => {
+    const reader = createTrackReader(ocr, frame, {currency, now, nextId});
+    const due = look === 'close' ? [] : linesToRead(tracks, frame, now);
+    if (look === 'routine' && !due.length) {
+      due.push(...linesToAudit(tracks, now));
+    }
+    if (due.length) {
+      needsMending ||= look !== 'routine' && due.some(isUnread);
+      const quick =
+        look === 'rough' &&
+        due.every(({line, replaces}) => !line && !replaces.length);
+      tracks = await reader.read(tracks, due, {quick});
+    }
+    if (look) {
+      return true;
+    }
+    if (needsMending && !tracks.some(isUnread)) {
+      tracks = await reader.mend(tracks);
+      needsMending = false;
+      return true;
+    }
+    const wordsDue =
+      labels && !due.length ? wordsToRead(tracks, frame, now) : [];
+    if (wordsDue.length) {
+      await reader.readWords(wordsDue);
+    }
+    return due.length + wordsDue.length > 0;
   };
 
   return async (frame, {currency, premium, labels}) => {
@@ -105,38 +118,31 @@ const createView = (ocr, nextId) => {
     tracks = followed.tracks;
     reference = followed.motion ? pyramid : reference;
 
-    const look = lookout.choose(
-      pyramid,
-      followed.motion,
-      summarise(tracks, now),
-    );
+    const look = lookout.choose(pyramid, followed.motion, {
+      ...summarise(tracks, frame, now),
+      hasPrices: shown.length > 0,
+    });
     if (look) {
       await detect(frame, pyramid, look);
     }
-    const due = look === 'close' ? [] : linesToRead(tracks, frame, now);
-    if (look === 'routine' && !due.length) {
-      due.push(...linesToAudit(tracks, now));
-    }
-    if (due.length) {
-      await read(frame, due, currency);
-    }
-    const wordsDue =
-      labels && !look && !due.length ? wordsToRead(tracks, frame, now) : [];
-    if (wordsDue.length) {
-      await readWords(frame, wordsDue, currency);
-    }
+    const hasRead = await readShare(frame, look, {currency, labels});
 
     const isNewCurrency = page && page.currency !== currency;
-    const isNewPage = look || hasLeft || due.length || wordsDue.length;
-    if (isNewPage || isNewCurrency || page.premium !== premium) {
+    if (hasRead || hasLeft || isNewCurrency || page.premium !== premium) {
       page = {currency, premium, ...interpret(tracks, {currency, premium})};
     }
-    due.forEach(track => renewPatch(track, pyramid));
-    shown = showPrices(page.prices, isNewCurrency ? [] : shown, {now, nextId});
-    // The currency also guides the reading of signs and scripts, so the next frames read again.
-    for (const track of isNewCurrency ? tracks.filter(({line}) => line) : []) {
-      track.words = null;
-      track.ballot = figuresOf(track.line).length ? NO_VOTES : track.ballot;
+    tracks
+      .filter(({readAt}) => readAt === now)
+      .forEach(track => renewPatch(track, pyramid));
+    const isPageRead = !needsMending && !tracks.some(isUnread);
+    shown = showPrices(page.prices, isNewCurrency ? [] : shown, {
+      isPageRead,
+      now,
+      nextId,
+    });
+    if (isNewCurrency) {
+      // The currency also guides the reading of signs and scripts.
+      tracks.filter(hasText).forEach(forgetReadings);
     }
 
     return {
@@ -146,7 +152,7 @@ const createView = (ocr, nextId) => {
       hint: hintFor({
         pyramid,
         hasChips: shown.length > 0,
-        isBusy: tracks.some(isUnread),
+        isBusy: !isPageRead,
       }),
     };
   };

@@ -4,6 +4,8 @@ const MAX_READINGS = 5;
 // In sure readings: how far ahead a text must be to take over, and to need no more readings.
 const TAKEOVER = 0.3;
 const SETTLED = 1.2;
+// A quick reading has had no second opinion.
+const QUICK_WORTH = 0.5;
 
 // Readings agree when they have the same figures, whatever they make of the words.
 const FIGURES = /[\p{N}\p{Sc}〇一二三四五六七八九十百千万]/u;
@@ -11,7 +13,8 @@ const FIGURES = /[\p{N}\p{Sc}〇一二三四五六七八九十百千万]/u;
 export const figuresOf = line =>
   line.chars.filter(({char}) => FIGURES.test(char));
 
-const voteOf = line => {
+const voteOf = (line, {quick} = {}) => {
+  const worth = quick ? QUICK_WORTH : 1;
   const figures = figuresOf(line);
   const marked = line.text.replace(/(\p{N})[.,](?=\p{N})/gu, '$1\n');
   return {
@@ -19,11 +22,15 @@ const voteOf = line => {
     key: [...marked]
       .filter(char => char === '\n' || FIGURES.test(char))
       .join(''),
-    weight: figures.length
-      ? Math.min(...figures.map(({confidence}) => confidence))
-      : 0.5,
+    weight:
+      worth *
+      (figures.length
+        ? Math.min(...figures.map(({confidence}) => confidence))
+        : 0.5),
     // Of readings that agree, the one with the most glyphs read surely is kept.
-    merit: line.chars.reduce((sum, {confidence}) => sum + confidence - 0.5, 0),
+    merit:
+      worth *
+      line.chars.reduce((sum, {confidence}) => sum + confidence - 0.5, 0),
   };
 };
 
@@ -38,8 +45,8 @@ export const NO_VOTES = {
 };
 
 /** The ballot with one more reading. Its `leader.line` is the reading to use. */
-export const withVote = (ballot, line) => {
-  const vote = voteOf(line);
+export const withVote = (ballot, line, options) => {
+  const vote = voteOf(line, options);
   const votes = [...ballot.votes, vote].slice(-MAX_READINGS);
   const votesFor = key => votes.filter(other => other.key === key);
   const supportOf = ({key}) =>

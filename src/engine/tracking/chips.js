@@ -1,15 +1,15 @@
 // Turns the tracks' readings into prices, and the prices into chips that keep their identity.
-import {boxAround, lengthOf, pointIn, thicknessOf} from '../ocr/quads.js';
-import {findPrices, relabelPrices} from '../prices/index.js';
 import {
-  aspectOf,
-  boxesMeet,
-  centreOf,
-  isInBox,
+  boxAround,
+  lengthOf,
+  middleOf,
   placeIn,
-  sizeOf,
-} from './places.js';
-import {isLost} from './track.js';
+  pointIn,
+  thicknessOf,
+} from '../ocr/quads.js';
+import {findPrices, relabelPrices} from '../prices/index.js';
+import {aspectOf, boxesMeet, isInBox, sizeOf} from './places.js';
+import {hasText, isLost, lineOfTrack} from './track.js';
 
 // One reading this sure is shown at once. Any other waits for a second that agrees.
 const SURE_AT_ONCE = 0.9;
@@ -17,13 +17,6 @@ const SURE_AT_ONCE = 0.9;
 // Half a digit is often not read at all, so an end that is a digit needs more room than a sign.
 const EDGE_ROOM = {digit: 0.6, sign: 0.1};
 const WHOLE_LINE = {start: 0, end: 1};
-const UNREAD = {text: '', chars: [], confidence: 0, vertical: false};
-
-const placed = (line, {quad}) => ({
-  ...(line ?? UNREAD),
-  quad,
-  box: boxAround(quad),
-});
 
 const cornersOf = ({x, y, width, height}) => [
   [x, y],
@@ -45,22 +38,26 @@ const isClearOfEdges = ({priceText, span: [start, end]}, {quad, readable}) => {
 
 /** Finds the prices among the tracks, and marks the tracks that hold them. */
 export const interpret = (allTracks, {currency, premium}) => {
-  const tracks = allTracks.filter(
-    ({replaces}) => !replaces.some(old => allTracks.includes(old)),
-  );
-  const lines = tracks.map(track => placed(track.line, track));
+  const tracks = allTracks
+    .filter(track =>
+      track.line
+        ? hasText(track)
+        : !track.replaces.some(old => allTracks.includes(old)),
+    )
+    .sort((a, b) => a.quad[0][1] - b.quad[0][1]);
+  const lines = tracks.map(track => lineOfTrack(track));
   const {items, pageCurrency} = findPrices(lines, {currency, premium});
   const labelled = tracks.some(({words}) => words)
     ? relabelPrices(
         items,
-        tracks.map(track => placed(track.words ?? track.line, track)),
+        tracks.map(track => lineOfTrack(track, track.words ?? track.line)),
         {premium},
       )
     : items;
 
-  const unread = tracks.filter(({line}) => !line);
   const shortLines = tracks.filter(({quad}) => aspectOf(quad) < 2.5);
-  tracks.forEach(track => (track.priced = []));
+  const unreadShort = shortLines.filter(({line}) => !line);
+  allTracks.forEach(track => (track.priced = []));
   const prices = labelled.map(item => {
     const track = tracks[item.lineIndex];
     const [start, end] = item.span;
@@ -69,7 +66,7 @@ export const interpret = (allTracks, {currency, premium}) => {
       other =>
         other !== track &&
         other.line &&
-        isInBox(centreOf(other.quad), item.box),
+        isInBox(middleOf(other.quad), item.box),
     );
     track.priced.push({start, end});
     pieces.forEach(piece => piece.priced.push(WHOLE_LINE));
@@ -79,17 +76,15 @@ export const interpret = (allTracks, {currency, premium}) => {
       parts: [track, ...pieces],
       corners: cornersOf(item.box).map(corner => placeIn(track.quad, corner)),
       isWhole: isClearOfEdges(item, track),
-      // Only the rest of the page tells whether a bare number is a price, or has cents beside it.
-      awaitsContext: unread.some(
-        ({quad}) =>
-          !/\D/.test(item.priceText) ||
-          (aspectOf(quad) < 2.5 &&
-            boxesMeet(item.box, boxAround(quad), sizeOf(track.quad) / 2)),
+      mayHaveCents: unreadShort.some(({quad}) =>
+        boxesMeet(item.box, boxAround(quad), sizeOf(track.quad) / 2),
       ),
     };
   });
   return {prices, pageCurrency};
 };
+
+const isBare = ({priceText}) => !/[^\d ]/.test(priceText);
 
 const isSamePrice = (a, b) =>
   a.amount === b.amount && a.currency === b.currency;
@@ -106,8 +101,8 @@ const itemOf = ({item, track, parts, corners}) => ({
       : null),
 });
 
-const isCredible = ({item, parts, awaitsContext}, displaces) =>
-  !awaitsContext &&
+const isCredible = ({item, parts, mayHaveCents}, displaces) =>
+  !mayHaveCents &&
   (parts.every(({ballot}) => ballot.agreeing >= 2) ||
     (!displaces &&
       item.confidence >= SURE_AT_ONCE &&
@@ -117,8 +112,10 @@ const isCredible = ({item, parts, awaitsContext}, displaces) =>
  * What frame `now` shows, as {chip, price}, given what the last one showed. A chip that is on
  * show stays for as long as its price does; a new one has to be credible.
  */
-export const showPrices = (prices, shown, {now, nextId}) => {
+export const showPrices = (prices, shown, {isPageRead, now, nextId}) => {
   const unclaimed = new Set(shown);
+  // Only the whole page tells whether its bare numbers are prices.
+  const takesBare = isPageRead || shown.some(({chip}) => isBare(chip));
   return prices.flatMap(price => {
     const {track, parts, isWhole} = price;
     if (!isWhole || !track.patch || parts.some(part => isLost(part, now))) {
@@ -131,7 +128,9 @@ export const showPrices = (prices, shown, {now, nextId}) => {
         boxesMeet(itemOf(old.price).box, item.box, -sizeOf(track.quad) / 3));
     const earlier = [...unclaimed].filter(here);
     const same = earlier.find(({chip}) => isSamePrice(chip, item));
-    if (!same && !isCredible(price, earlier.length > 0)) {
+    const mayAppear =
+      (takesBare || !isBare(item)) && isCredible(price, earlier.length > 0);
+    if (!same && !mayAppear) {
       return [];
     }
     unclaimed.delete(same);

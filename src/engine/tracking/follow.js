@@ -1,11 +1,10 @@
 // Carries the tracks into a new frame, and checks that they still say what was read.
-import {pointIn} from '../ocr/quads.js';
-import {NO_VOTES} from './ballot.js';
+import {middleOf, pointIn} from '../ocr/quads.js';
 import {findMotion} from './motion.js';
 import {comparePatch} from './patch.js';
-import {aspectOf, centreOf, isInBox, sizeOf, visibleStretch} from './places.js';
+import {aspectOf, isInBox, sizeOf, visibleStretch} from './places.js';
 import {STILL, moved} from './similarity.js';
-import {isDoubted, isPriced} from './track.js';
+import {forgetReadings, isDoubted, isPriced} from './track.js';
 
 const MAX_ANCHORS = 7;
 // How many samples a frame compares, unless half of the prices need more.
@@ -46,7 +45,7 @@ const check = (track, pyramid, now) => {
     track.sharpAt = now;
   }
   if (verdict === 'clearer') {
-    Object.assign(track, {ballot: NO_VOTES, words: null});
+    forgetReadings(track);
   }
 };
 
@@ -108,7 +107,7 @@ export const followTracks = (tracks, before, pyramid, now) => {
       // Only the motion tells where a line without a patch is.
       track.patch
         ? !isLeaving(track, view)
-        : motion && isInBox(centreOf(track.quad), view),
+        : motion && isInBox(middleOf(track.quad), view),
     ),
   };
 };

@@ -1,10 +1,9 @@
 // Fits newly detected lines in with the tracks, so that only what is new gets read.
 import {boxAround} from '../ocr/quads.js';
-import {boxesMeet, coverOf} from './places.js';
+import {boxesMeet, coverOf, haveSameExtent} from './places.js';
 import {
   createTrack,
-  haveSameExtent,
-  isCutOff,
+  hasEmerged,
   isDoubted,
   isInBlur,
   isLost,
@@ -14,14 +13,15 @@ import {
 // Neighbouring rows overlap by less than this.
 const SAME_PLACE = 0.5;
 
-const inReadingOrder = (a, b) =>
-  a.quad[0][1] - b.quad[0][1] || a.quad[0][0] - b.quad[0][0];
-
 /**
  * The tracks after a detection. A rough one only adds lines and renews those in doubt. A close one
  * also has its way over where lines begin and end.
  */
-export const mergeDetection = (allTracks, quads, {look, now, nextId}) => {
+export const mergeDetection = (
+  allTracks,
+  quads,
+  {frame, look, now, nextId},
+) => {
   const isClose = look === 'close';
   const tracks = allTracks.filter(({line}) => line);
   const boxes = tracks.map(({quad}) => boxAround(quad));
@@ -40,8 +40,11 @@ export const mergeDetection = (allTracks, quads, {look, now, nextId}) => {
     const isRedrawn = under.length > 1 || !haveSameExtent(track.quad, quad);
     return (
       isDoubted(track) ||
-      (look !== 'routine' && (!track.patch || isCutOff(track))) ||
-      (isClose && (isRedrawn || (isPriced(track) && !track.ballot.isSettled)))
+      hasEmerged(track, frame) ||
+      (look !== 'routine' && !track.patch) ||
+      (isClose &&
+        !track.isMended &&
+        (isRedrawn || (isPriced(track) && !track.ballot.isSettled)))
     );
   };
   const usable = finds.filter(
@@ -67,8 +70,9 @@ export const mergeDetection = (allTracks, quads, {look, now, nextId}) => {
   const found = new Set(finds.flatMap(({under}) => under));
   const stays = track => {
     // The picture vouches for a line that the detector missed this time.
-    const isVouched = track.patch && (!isClose || isPriced(track));
+    const isVouched =
+      track.patch && (!isClose || isPriced(track) || track.isMended);
     return !isLost(track, now) && (found.has(track) || isVouched);
   };
-  return [...tracks.filter(stays), ...added].sort(inReadingOrder);
+  return [...tracks.filter(stays), ...added];
 };

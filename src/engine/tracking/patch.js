@@ -12,6 +12,8 @@ const MAX_COLUMNS = 240;
 // is left unexplained in the worst window, as a share of the patch's own contrast.
 const PLAINLY_SAME = 0.18;
 const SAME = 0.26;
+// With less of the picture explained than this, no distortion will make it fit.
+const RELATED = 0.3;
 const MAX_NOISE = 25;
 const MAX_STEPS = 5;
 // Ratios of sharpness, the frame's to the patch's.
@@ -147,7 +149,11 @@ const fitAt = (patch, fit, quad, pyramid) => {
     contrast / 2,
   );
   const worst = Math.max(0, windows[windows.length - 1] - noise);
-  return {amounts, change: Math.sqrt(worst / contrast)};
+  return {
+    amounts,
+    change: Math.sqrt(worst / contrast),
+    explained: 1 - dot(seen, seen) / seen.length / contrast,
+  };
 };
 
 /** Moves a quad against the picture's shift, which is in samples and may grow along and down the patch. */
@@ -173,17 +179,17 @@ const corrected = ({start, end, columns}, quad, gain, amounts) => {
 
 const seekShifted = (patch, quad, pyramid) => {
   for (let step = 0; step < 2; step++) {
-    const {amounts, change} = fitAt(patch, patch.fitShift, quad, pyramid);
-    const [gain, ...shift] = amounts;
-    if (gain <= 0) {
-      break;
+    const fitted = fitAt(patch, patch.fitShift, quad, pyramid);
+    const [gain, ...shift] = fitted.amounts;
+    if (gain <= 0 || fitted.explained < RELATED) {
+      return {isUnrelated: true};
     }
     quad = corrected(patch, quad, gain, shift);
-    if (change < PLAINLY_SAME) {
-      return quad;
+    if (fitted.change < PLAINLY_SAME) {
+      return {shifted: quad};
     }
   }
-  return null;
+  return {};
 };
 
 const seekDistorted = (patch, quad, pyramid) => {
@@ -212,11 +218,11 @@ const seekDistorted = (patch, quad, pyramid) => {
  */
 export const comparePatch = (patch, quad, pyramid) => {
   const isNearer = thicknessOf(quad) > NEARER * patch.thickness;
-  const shifted = seekShifted(patch, quad, pyramid);
+  const {shifted, isUnrelated} = seekShifted(patch, quad, pyramid);
   if (shifted) {
     return {verdict: isNearer ? 'clearer' : 'same', quad: shifted};
   }
-  const found = seekDistorted(patch, quad, pyramid);
+  const found = isUnrelated ? null : seekDistorted(patch, quad, pyramid);
   const sharpness =
     sharpnessOf(look(patch, found ?? quad, pyramid), patch.columns) /
     sharpnessOf(patch.values, patch.columns);

@@ -1,10 +1,5 @@
 // Where lines lie, against each other and against the frame.
-import {lengthOf, pointIn, thicknessOf} from '../ocr/quads.js';
-
-export const centreOf = quad => [
-  (quad[0][0] + quad[2][0]) / 2,
-  (quad[0][1] + quad[2][1]) / 2,
-];
+import {lengthOf, placeIn, pointIn, thicknessOf} from '../ocr/quads.js';
 
 /** A line's length in its own thicknesses, which is also what reading it costs. */
 export const aspectOf = quad => {
@@ -14,28 +9,32 @@ export const aspectOf = quad => {
 
 export const sizeOf = quad => Math.min(lengthOf(quad), thicknessOf(quad));
 
-/** The reverse of pointIn: a point as fractions of a quad's length and thickness. */
-export const placeIn = ([origin, end, , below], point) => {
-  const [ux, uy] = [end[0] - origin[0], end[1] - origin[1]];
-  const [vx, vy] = [below[0] - origin[0], below[1] - origin[1]];
-  const [x, y] = [point[0] - origin[0], point[1] - origin[1]];
-  const area = ux * vy - uy * vx;
-  return [(x * vy - y * vx) / area, (y * ux - x * uy) / area];
+/** Where `other` begins and ends along `quad`, and across it. */
+const extentsIn = (quad, other) => {
+  const places = other.map(corner => placeIn(quad, corner));
+  return [0, 1].map(axis => {
+    // The middles of two opposite sides, as a tilted line's corners reach too far.
+    const [a, b, c, d] = places.map(place => place[axis]).sort((x, y) => x - y);
+    return [(a + b) / 2, (c + d) / 2];
+  });
 };
 
 /** The share of `quad`'s area that `other` covers. */
-export const coverOf = (quad, other) => {
-  const places = other.map(corner => placeIn(quad, corner));
-  const coverAlong = axis => {
-    // The middles of two opposite sides, as a tilted line's corners reach too far.
-    const values = places.map(place => place[axis]).sort((a, b) => a - b);
-    const [from, to] = [
-      (values[0] + values[1]) / 2,
-      (values[2] + values[3]) / 2,
-    ];
-    return Math.max(0, Math.min(1, to) - Math.max(0, from));
-  };
-  return coverAlong(0) * coverAlong(1);
+export const coverOf = (quad, other) =>
+  extentsIn(quad, other).reduce(
+    (share, [from, to]) =>
+      share * Math.max(0, Math.min(1, to) - Math.max(0, from)),
+    1,
+  );
+
+/** Whether no side of the two is further from its fellow than about a glyph's width. */
+export const haveSameExtent = (quad, other) => {
+  const sides = [lengthOf(quad), thicknessOf(quad)];
+  return extentsIn(quad, other).every(
+    ([from, to], axis) =>
+      Math.max(Math.abs(from), Math.abs(to - 1)) * sides[axis] <
+      0.45 * sizeOf(quad),
+  );
 };
 
 export const isInBox = ([x, y], box) =>

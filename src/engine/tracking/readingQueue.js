@@ -1,6 +1,7 @@
 // Which lines a frame reads. Each frame takes a small share, so that chips keep moving and a
 // photo never waits long.
-import {aspectOf, centreOf, sizeOf} from './places.js';
+import {middleOf} from '../ocr/quads.js';
+import {aspectOf, sizeOf} from './places.js';
 import {distance} from './similarity.js';
 import {isDoubted, isInBlur, isPriced} from './track.js';
 
@@ -23,7 +24,7 @@ const takeShare = (tracks, share) => {
 const likeliestFirst = (tracks, {width, height}) => {
   const rankOf = ({quad, replaces}) => {
     const offCentre =
-      distance(centreOf(quad), [width / 2, height / 2]) /
+      distance(middleOf(quad), [width / 2, height / 2]) /
       Math.max(width, height);
     const rank =
       (Math.max(2, aspectOf(quad)) * (1 + 2 * offCentre)) /
@@ -89,7 +90,7 @@ export const linesToAudit = (tracks, now) =>
 /** Lines whose words are still to be read for translation, from the middle outwards. */
 export const wordsToRead = (tracks, {width, height}, now) => {
   const offCentre = ({quad}) =>
-    distance(centreOf(quad), [width / 2, height / 2]);
+    distance(middleOf(quad), [width / 2, height / 2]);
   return takeShare(
     legible(tracks, now)
       .filter(({words}) => !words)

@@ -32,6 +32,8 @@ const openWebcam = async () => {
       width: 1920,
       height: 1080,
       resizeMode: 'none',
+      // A browser hides the zoom from a page that did not ask for it.
+      zoom: true,
     },
   });
 };
