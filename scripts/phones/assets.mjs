@@ -31,9 +31,9 @@ export default {
     assert.match(phase?.shellScript ?? '', /--release/);
   },
 
-  'Both: the assets hold the models, the packs and the fonts that the app uses'() {
+  async 'Both: the assets hold the models, the packs and the fonts that the app uses'() {
     const folder = `${OUTPUT}/assets`;
-    node(SCRIPT, folder);
+    await node(SCRIPT, folder);
     const {files: models} = JSON.parse(text(`${folder}/models/manifest.json`));
     const bundledPacks = packageData('./app.json').packsUrl ? {} : packs;
     const faces = matches(text('src/theme/index.js'), /font\('(\w+)'/g);

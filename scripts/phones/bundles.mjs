@@ -11,29 +11,30 @@ const HERMESC = {
 const NOT_FOR_PHONES =
   /\.web\.js$|\/testing\/|node_modules\/(react-native-web|react-dom|onnxruntime-(web|node)|comlink)\//;
 
-const checkBundle = platform => () => {
+// As Gradle and Xcode ask for it.
+const build = async platform => {
   const bundle = `${OUTPUT}/${platform}.js`;
-  // As Gradle and Xcode ask for it.
-  reactNative(
+  await reactNative(
     ...['bundle', '--platform', platform, '--entry-file', 'index.js'],
     ...['--dev', 'false', '--minify', 'false'],
     ...['--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`],
   );
-  run(
+  const compiling = run(
     fromRoot('node_modules/hermes-compiler/hermesc', HERMESC),
     ...['-O', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle],
   );
   const sourceMap = JSON.parse(text(`${bundle}.map`));
+  const missing = missingFromHermes(text(bundle), sourceMap);
+  await compiling;
   assertNone(
     sourceMap.sources.filter(file => NOT_FOR_PHONES.test(file)),
-    'Code for browsers or tests',
+    `The ${platform} bundle holds code for browsers or tests`,
   );
-  assertNone(missingFromHermes(text(bundle), sourceMap), 'Hermes lacks');
+  assertNone(missing, `The ${platform} bundle uses what Hermes lacks`);
 };
 
 export default {
-  'Android: the release bundle compiles, and uses only what Hermes has':
-    checkBundle('android'),
-  'iOS: the release bundle compiles, and uses only what Hermes has':
-    checkBundle('ios'),
+  // Side by side, since much of each build keeps only one core busy.
+  'Both: the release bundles compile, and use only what Hermes has': () =>
+    Promise.all(['android', 'ios'].map(build)),
 };

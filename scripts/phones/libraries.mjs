@@ -21,7 +21,7 @@ const packageOf = folder => JSON.parse(text(`${folder}/package.json`));
 
 export default {
   'Both: autolinking finds the app and every native dependency'() {
-    const {project} = autolinking();
+    const {project} = autolinking;
     assert.equal(project.android.packageName, APP_ID);
     assert(project.ios, 'Autolinking finds no iOS project.');
     const installed = Object.keys(packageData('./package.json').dependencies)
@@ -45,9 +45,9 @@ export default {
     }
   },
 
-  'Both: codegen writes the interface of every library that has one'() {
+  async 'Both: codegen writes the interface of every library that has one'() {
     const output = `${OUTPUT}/codegen`;
-    node(
+    await node(
       'node_modules/react-native/scripts/generate-codegen-artifacts.js',
       ...['--path', '.', '--targetPlatform', 'all', '--outputPath', output],
     );

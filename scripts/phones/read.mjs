@@ -1,8 +1,9 @@
 // Reads the project's files, by paths from its root.
 import assert from 'node:assert/strict';
-import {execFileSync} from 'node:child_process';
+import {execFile} from 'node:child_process';
 import {existsSync, readFileSync, readdirSync} from 'node:fs';
 import path from 'node:path';
+import {promisify} from 'node:util';
 import {DOMParser, onErrorStopParsing} from '@xmldom/xmldom';
 import plist from 'plist';
 import {fromRoot} from '../lib/files.mjs';
@@ -41,25 +42,19 @@ export const matches = (source, pattern) =>
   [...source.matchAll(pattern)].map(match => match[1]);
 
 export const run = (program, ...args) =>
-  execFileSync(program, args, {
-    cwd: fromRoot(),
-    encoding: 'utf8',
-    stdio: 'pipe',
-    maxBuffer: Infinity,
-  });
+  promisify(execFile)(program, args, {cwd: fromRoot(), maxBuffer: Infinity});
 
 export const node = (...args) => run(process.execPath, ...args);
 
 export const reactNative = (...args) =>
   node('node_modules/react-native/cli.js', ...args);
 
-let config;
 /** What autolinking finds. */
-export const autolinking = () => (config ??= JSON.parse(reactNative('config')));
+export const autolinking = JSON.parse((await reactNative('config')).stdout);
 
 /** The folders of the libraries with native code for 'android' or 'ios'. */
 export const nativeLibraries = platform =>
-  Object.values(autolinking().dependencies)
+  Object.values(autolinking.dependencies)
     .filter(({platforms}) => platforms[platform])
     .map(({name}) => `node_modules/${name}`);
 

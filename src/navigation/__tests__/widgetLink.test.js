@@ -16,6 +16,9 @@ const tapWidget = async () => {
   await act(settle);
 };
 
+// The tab bar sets a timer that would outlive a test.
+jest.useFakeTimers();
+
 beforeEach(() => Linking.getInitialURL.mockResolvedValue(null));
 
 test('acceptance 12: a widget’s link starts the app on the Watchlist', async () => {
