@@ -12,19 +12,19 @@ const MAX_ZOOM = 1.5;
  */
 export const createOcr = ({ort, loadModel, manifest, threads}) => {
   const sessions = new Map();
-  const options = {
+  const optionsFor = name => ({
     intraOpNumThreads: threads,
-    // Shapes differ from run to run, and an arena per model would keep each one's largest.
-    enableCpuMemArena: false,
+    // An arena keeps the memory of its largest run, which only the detector repays in time.
+    enableCpuMemArena: name === 'detector',
     enableMemPattern: false,
     extra: {session: {intra_op: {allow_spinning: '0'}}},
-  };
+  });
   const open = name => {
     if (!sessions.has(name)) {
       const opening = (async () =>
         ort.InferenceSession.create(
           await loadModel(`${name}.onnx`),
-          options,
+          optionsFor(name),
         ))();
       sessions.set(name, opening);
       opening.catch(() => sessions.delete(name));

@@ -1,20 +1,11 @@
 import {rowsOfColumns} from './columns.js';
-import {mayBeNumber, withLargePrint} from './largePrint.js';
-import {isLarge} from './quads.js';
+import {looksLikeTag, mayAddDigits, withLargePrint} from './largePrint.js';
 import {readLines} from './readLines.js';
 import {isWhole, splitNumbers} from './splitNumbers.js';
 
 const DISTANT_PIXELS = 120000;
-const FEW_LINES = 8;
 
 const without = (lines, gone) => lines.filter(line => !gone.has(line));
-
-const looksLikeTag = (lines, frame) =>
-  lines.length < FEW_LINES ||
-  lines.some(
-    ({quad, text}) =>
-      mayBeNumber(quad) && isLarge(quad, frame) && /\d/.test(text),
-  );
 
 /** Looks again where the detector is known to go wrong. Lines that stay are the same objects. */
 export const mendLines = async (ocr, frame, found, {currency}) => {
@@ -24,26 +15,24 @@ export const mendLines = async (ocr, frame, found, {currency}) => {
   let lines = [...without(found, rows.replaced), ...(await read(rows.quads))];
 
   const splits = splitNumbers(lines);
-  for (const [i, line] of (
-    await read(splits.map(({quad}) => quad))
-  ).entries()) {
-    const {halves} = splits[i];
+  const joined = await read(splits.map(({quad}) => quad));
+  splits.forEach(({halves}, i) => {
     if (
-      isWhole(splits[i], line) &&
+      isWhole(halves, joined[i]) &&
       halves.every(half => lines.includes(half))
     ) {
-      lines = [...without(lines, new Set(halves)), line];
+      lines = [...without(lines, new Set(halves)), joined[i]];
     }
-  }
+  });
 
-  if (looksLikeTag(lines, frame)) {
-    const distant = await ocr.detect(frame, {pixels: DISTANT_PIXELS});
-    const numbers = distant.filter(
-      quad => isLarge(quad, frame) && mayBeNumber(quad),
-    );
-    lines = withLargePrint(lines, await read(numbers));
+  if (!looksLikeTag(lines, frame)) {
+    return lines;
   }
-  return lines;
+  const distant = await ocr.detect(frame, {pixels: DISTANT_PIXELS});
+  return withLargePrint(
+    lines,
+    await read(distant.filter(quad => mayAddDigits(quad, lines, frame))),
+  );
 };
 
 /** Finds a frame's lines and reads them well enough for prices. */

@@ -1,18 +1,39 @@
 // Digits far larger than the other print are easily found only in part. A second look at the
 // frame, from further away, often finds the rest.
-import {holds, lengthOf, middleOf, thicknessOf} from './quads.js';
+import {holds, isLarge, lengthOf, middleOf, thicknessOf} from './quads.js';
 
 const SURE = 0.9;
 const CLEARLY_MORE = 0.3;
 const PART_OF_NUMBER = /[\p{N}.,]/u;
 const LONE_NUMBER =
   /^\P{N}{0,3}(?!0\d)\p{N}{1,5}([.,] ?\p{N}{1,3})?\P{N}{0,3}$/u;
-
 const NUMBER_ASPECT = 5;
+const FEW_LINES = 8;
+const MUCH_THE_SAME = 0.75;
 
-export const mayBeNumber = quad =>
+const mayBeLargeNumber = (quad, frame) =>
+  isLarge(quad, frame) &&
   lengthOf(quad) < NUMBER_ASPECT * thicknessOf(quad) &&
   thicknessOf(quad) < NUMBER_ASPECT * lengthOf(quad);
+
+export const looksLikeTag = (lines, frame) =>
+  lines.length < FEW_LINES ||
+  lines.some(
+    ({quad, text}) => mayBeLargeNumber(quad, frame) && /\d/.test(text),
+  );
+
+const areaOf = quad => lengthOf(quad) * thicknessOf(quad);
+
+/** Whether a quad seen from afar is more than lines that are already read well. */
+export const mayAddDigits = (quad, lines, frame) => {
+  const isSettling = line =>
+    holds(quad, middleOf(line.quad)) &&
+    line.confidence > SURE &&
+    (/\p{L}{3}/u.test(line.text) ||
+      (areaOf(line.quad) > MUCH_THE_SAME * areaOf(quad) &&
+        /\d[.,]\d\d/.test(line.text)));
+  return mayBeLargeNumber(quad, frame) && !lines.some(isSettling);
+};
 
 const numeralsOf = ({chars}) =>
   chars.filter(({char}) => PART_OF_NUMBER.test(char));

@@ -4,6 +4,7 @@ import {UNREADABLE, inOrder, isDigit, stretchesOf, textOf} from './glyphs.js';
 import {COLUMN_BYTES, STEP} from './strips.js';
 
 const SURE = 0.9;
+const SURE_IN_LARGE_PRINT = 0.97;
 const SURE_BESIDE = 0.7;
 const SHORT_LINE = 4;
 const CLEAR_POINT = 0.7;
@@ -13,7 +14,7 @@ const WORTH_OFFERING = 0.1;
 const NEIGHBOURS = 2;
 const CONTEXT_STEPS = 3;
 const IN_NUMBER = /[\d.,:/-]/;
-const NO_PRICE = /\d{7}|\d[:/-]\d+[:/-]\d|\d\d:\d\d/;
+const NO_PRICE = /\d{7}|\d[:/-]\d+[:/-]\d|\d\d:\d\d|\d\d\.\d\d\.\d\d/;
 
 /** An unsure digit names the other digit that it may be. */
 export const withAlternatives = glyphs =>
@@ -82,27 +83,43 @@ const seamFrom = (glyphs, index, direction) => {
     : (inner.step + outer.step) / 2;
 };
 
-const isUnsure = (glyph, sure) =>
-  glyph && glyph.confidence < sure && !/[\s\ufffd]/.test(glyph.char);
+// Whether a separator is a point or a comma is for the parser to weigh.
+const isUnsure = ({char, confidence, runnerUp}, sure) => {
+  const isEither = /[.,]/.test(char) && /[.,]/.test(runnerUp?.char ?? '');
+  return (
+    confidence + (isEither ? runnerUp.confidence : 0) < sure &&
+    !/[\s\ufffd]/.test(char)
+  );
+};
+
+const isDoubtful = (glyphs, first, last, {large, kana}) => {
+  const number = glyphs.slice(first, last + 1);
+  const beside = [glyphs[first - 1], glyphs[last + 1]].filter(Boolean);
+  const isInWords =
+    first === last &&
+    (glyphs.length > SHORT_LINE ||
+      beside.some(({char}) => char === UNREADABLE));
+  if (isInWords || NO_PRICE.test(textOf(number))) {
+    return false;
+  }
+  // In large print the tiny model can be sure of every digit and still skip the point.
+  const mayLackPoint = large && number.length > 2 && number.every(isDigit);
+  return (
+    kana ||
+    mayLackPoint ||
+    number.some(glyph => isUnsure(glyph, large ? SURE_IN_LARGE_PRINT : SURE)) ||
+    beside.some(glyph => isUnsure(glyph, SURE_BESIDE))
+  );
+};
 
 /** The ranges of steps, as [from, to], around numbers that are worth a second opinion. */
-export const doubtfulRanges = (glyphs, {always}) => {
+export const doubtfulRanges = (glyphs, line) => {
   const ranges = [];
-  for (const number of stretchesOf(glyphs, ({char}) => IN_NUMBER.test(char))) {
-    const digits = number.filter(isDigit);
+  for (const stretch of stretchesOf(glyphs, ({char}) => IN_NUMBER.test(char))) {
+    const digits = stretch.filter(isDigit);
     const first = glyphs.indexOf(digits[0]);
     const last = glyphs.indexOf(digits[digits.length - 1]);
-    const beside = [glyphs[first - 1], glyphs[last + 1]];
-    const isInWords =
-      digits.length === 1 &&
-      (glyphs.length > SHORT_LINE ||
-        beside.some(glyph => glyph?.char === UNREADABLE));
-    const mayBePrice =
-      digits.length > 0 && !isInWords && !NO_PRICE.test(textOf(number));
-    const doubted =
-      glyphs.slice(first, last + 1).some(glyph => isUnsure(glyph, SURE)) ||
-      beside.some(glyph => isUnsure(glyph, SURE_BESIDE));
-    if (!mayBePrice || !(always || doubted)) {
+    if (first < 0 || !isDoubtful(glyphs, first, last, line)) {
       continue;
     }
     const from = seamFrom(glyphs, Math.max(0, first - NEIGHBOURS), -1);

@@ -35,10 +35,10 @@ const secondOpinionFor = (ocr, frame, {quad, glyphs, script, vertical}) => {
   ) {
     return {model: own, ranges: WHOLE_LINE};
   }
-  const always = own === 'small' || isLarge(quad, frame);
+  const line = {large: isLarge(quad, frame), kana: script === 'kana'};
   return {
     model: 'small',
-    ranges: vertical ? WHOLE_LINE : doubtfulRanges(glyphs, {always}),
+    ranges: vertical && hasNumeral ? WHOLE_LINE : doubtfulRanges(glyphs, line),
   };
 };
 

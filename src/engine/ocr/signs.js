@@ -1,8 +1,9 @@
 // Puts in the currency signs that the probe sees and the recogniser misread or skipped.
 import {SIGNS} from './glyphKinds.js';
 import {UNREADABLE, isDigit} from './glyphs.js';
-import {runsOf} from './probe.js';
+import {chanceAt, runsOf} from './probe.js';
 
+const HINTED = 0.05;
 const LIKELY = 0.5;
 const CERTAIN = 0.97;
 // Letters that stand for a sign which the recogniser lacks.
@@ -33,32 +34,52 @@ const glyphsOf = ({kind, first, last, strength}) =>
     settled: true,
   }));
 
+/** Where the probe is torn, a look-alike beside a number is still the source currency's sign. */
+const withHintedSigns = (glyphs, probe, {currency}) => {
+  const sign = Object.keys(STAND_INS).find(
+    char => SIGNS[char].currency === currency,
+  );
+  const isHinted = ({char, step}, i) =>
+    `${STAND_INS[sign]}$`.includes(char) &&
+    (isDigit(glyphs[i - 1]) || glyphs.slice(i + 1, i + 3).some(isDigit)) &&
+    chanceAt(probe, Math.round(step), sign) > HINTED;
+  return glyphs.map((glyph, i) =>
+    sign && isHinted(glyph, i) ? {...glyph, char: sign, settled: true} : glyph,
+  );
+};
+
 export const withSigns = (glyphs, probe, page) =>
   runsOf(probe)
     .filter(({kind}) => kind in SIGNS)
-    .reduce((current, run) => {
-      const isStandIn = ({char, step}) =>
-        STAND_INS[run.kind]?.includes(char) &&
-        step >= run.first - 1 &&
-        step <= run.last + 1;
-      const before = current.filter(
-        glyph => glyph.step < run.first && !isStandIn(glyph),
-      );
-      const after = current.filter(
-        glyph => glyph.step > run.last && !isStandIn(glyph),
-      );
-      const under = current.slice(before.length, current.length - after.length);
-      const [previous, next] = [before[before.length - 1], after[0]];
-      if (under.length === 1 && [previous, under[0], next].every(isDigit)) {
-        return current;
-      }
-      if (isBelieved(run, {under, next}, page)) {
-        return [...before, ...glyphsOf(run), ...after];
-      }
-      // Whatever the sign is, it is no digit.
-      const hidden = glyph =>
-        run.strength > CERTAIN && isDigit(glyph)
-          ? {...glyph, char: UNREADABLE, confidence: 0}
-          : glyph;
-      return [...before, ...under.map(hidden), ...after];
-    }, glyphs);
+    .reduce(
+      (current, run) => {
+        const isStandIn = ({char, step}) =>
+          (char === run.kind || STAND_INS[run.kind]?.includes(char)) &&
+          step >= run.first - 1 &&
+          step <= run.last + 1;
+        const before = current.filter(
+          glyph => glyph.step < run.first && !isStandIn(glyph),
+        );
+        const after = current.filter(
+          glyph => glyph.step > run.last && !isStandIn(glyph),
+        );
+        const under = current.slice(
+          before.length,
+          current.length - after.length,
+        );
+        const [previous, next] = [before[before.length - 1], after[0]];
+        if (under.length === 1 && [previous, under[0], next].every(isDigit)) {
+          return current;
+        }
+        if (isBelieved(run, {under, next}, page)) {
+          return [...before, ...glyphsOf(run), ...after];
+        }
+        // Whatever the sign is, it is no digit.
+        const hidden = glyph =>
+          run.strength > CERTAIN && isDigit(glyph)
+            ? {...glyph, char: UNREADABLE, confidence: 0}
+            : glyph;
+        return [...before, ...under.map(hidden), ...after];
+      },
+      withHintedSigns(glyphs, probe, page),
+    );

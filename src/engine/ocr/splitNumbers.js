@@ -39,7 +39,7 @@ export const splitNumbers = lines => {
     .filter(({quad}) => quad);
 };
 
-export const isWhole = ({halves: [left, right]}, {text}) =>
+export const isWhole = ([left, right], {text}) =>
   digitsOf(text) === digitsOf(left.text + right.text) &&
   new RegExp(
     `${digitsOf(left.text).slice(-1)}[.,] ?${digitsOf(right.text).slice(0, 2)}`,
