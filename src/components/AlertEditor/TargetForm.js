@@ -20,25 +20,36 @@ const DIRECTIONS = Object.entries(text.directions).map(([value, title]) => ({
 // Every target under 1 starts as "0", which is no mistake until the user saves.
 const UNFINISHED = ['empty', 'zero'];
 
+const Step = ({step: {percent, direction, target}, draft}) => {
+  const styles = useStyles();
+  const chosen = target === draft.target && direction === draft.direction;
+  return (
+    <Touchable
+      label={text.quickLabel(percent)}
+      onPress={() => draft.update({direction, target})}
+      style={[styles.step, chosen && styles.chosenStep]}>
+      <Text variant="tag" tone={chosen ? 'onAccent' : 'accent'}>
+        {text.quick(percent)}
+      </Text>
+    </Touchable>
+  );
+};
+
+// In two groups, so that a narrow screen breaks the row between down and up.
 const QuickTargets = ({draft}) => {
   const styles = useStyles();
   const steps = quickTargets(draft.rate);
   return steps.length === 0 ? null : (
     <View style={styles.quick}>
-      {steps.map(({percent, direction, target}) => {
-        const chosen = target === draft.target && direction === draft.direction;
-        return (
-          <Touchable
-            key={percent}
-            label={text.quickLabel(percent)}
-            onPress={() => draft.update({direction, target})}
-            style={[styles.step, chosen && styles.chosenStep]}>
-            <Text variant="tag" tone={chosen ? 'onAccent' : 'accent'}>
-              {text.quick(percent)}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {['below', 'above'].map(side => (
+        <View key={side} style={styles.steps}>
+          {steps
+            .filter(step => step.direction === side)
+            .map(step => (
+              <Step key={step.percent} step={step} draft={draft} />
+            ))}
+        </View>
+      ))}
     </View>
   );
 };

@@ -7,6 +7,7 @@ export const useStyles = themedStyles(colors => ({
   spread: {...row, flexWrap: 'wrap', justifyContent: 'space-between'},
   pair: {...row, minHeight: size.touch},
   quick: {flexDirection: 'row', flexWrap: 'wrap', gap: space.xs},
+  steps: {flexGrow: 1, flexDirection: 'row', gap: space.xs},
   step: {
     flexGrow: 1,
     minWidth: size.touch,

@@ -60,17 +60,12 @@ export const Paywall = () => {
       <BillingFailure />
       {!premium && (
         <>
+          <Plans value={productId} onChange={setProductId} />
           <Button
             title={text.subscribe}
             busy={busy === 'purchase'}
             disabled={!productId}
             onPress={() => dispatch(purchaseRequested(productId))}
-          />
-          <Button
-            kind="plain"
-            title={text.restore}
-            busy={busy === 'restore'}
-            onPress={() => dispatch(restoreRequested())}
           />
         </>
       )}
@@ -100,8 +95,15 @@ export const Paywall = () => {
           </View>
         ))}
       </Card>
-      {!premium && <Plans value={productId} onChange={setProductId} />}
       <Caption style={styles.centered}>{text.noCharge}</Caption>
+      {!premium && (
+        <Button
+          kind="plain"
+          title={text.restore}
+          busy={busy === 'restore'}
+          onPress={() => dispatch(restoreRequested())}
+        />
+      )}
       <TestStore />
     </Screen>
   );

@@ -3,7 +3,7 @@
 import {earlier, later, shiftDay} from './days.js';
 import {horizonOf, pairStamp, rateTable} from './snapshot.js';
 
-export const HISTORY_DAYS = 90;
+const HISTORY_DAYS = 90;
 const FIRST_FETCH_DAYS = {history: HISTORY_DAYS, others: 30};
 // Recent days are fetched again, since late sources still revise them.
 const OVERLAP_DAYS = 5;

@@ -79,7 +79,7 @@ export const rates = {
     span: days => `Past ${counted(days, 'day')}`,
     point: (day, rate) => `${format(parseISO(day), 'EEE d MMM')}: ${rate}`,
     day: shortDay,
-    range: (low, high) => `Low ${low} · High ${high}`,
+    range: (low, high) => `Low\u00a0${low} · High\u00a0${high}`,
     target: target => `Target ${target}`,
     empty: 'The chart appears once earlier rates have been downloaded.',
   },

@@ -8,7 +8,7 @@ export const watchlist = {
       : 'Watchlist',
   show: 'Show',
   pairs: 'Pairs',
-  alerts: unseen => (unseen > 0 ? `Alerts · ${unseen} new` : 'Alerts'),
+  alerts: unseen => (unseen > 0 ? `Alerts · ${unseen}\u00a0new` : 'Alerts'),
   add: 'Add pair',
   addFirst: 'Choose currencies',
   emptyTitle: 'No favorite pairs yet',
