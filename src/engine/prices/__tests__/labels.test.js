@@ -11,9 +11,14 @@ describe("from the price's own line, in the free tier", () => {
     ['Tomatoes 2,99 €/kg', ['Tomatoes']],
     ['\ufffd\ufffd\ufffd 4,00', [null]],
     ['4,00 €', [null]],
+    ['4,00 € (no refills)', [null]],
   ])('%s', (text, expected) => {
     expect(labelsOf(text, 'EUR', false)).toEqual(expected);
   });
+});
+
+test('a Thai word keeps a last letter that also stands for baht', () => {
+  expect(labelsOf('หมูสับ 120 บาท', 'THB')).toEqual(['หมูสับ']);
 });
 
 describe('across the page', () => {

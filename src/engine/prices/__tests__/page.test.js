@@ -94,6 +94,23 @@ describe('plain numbers', () => {
       [8, 9, 10, 9.5],
     ],
     [
+      'weights in a script that could not be read',
+      'UAH',
+      `
+      ~~~~~~ 250 ~         145
+      ~~~~ 350 ~           120
+      ~~5~~~ 200 ~~        135`.replace(/~/g, '\ufffd'),
+      [145, 120, 135],
+    ],
+    [
+      'a word misread as a sign',
+      'KRW',
+      `
+      Steak (2원)     44,500원
+      Salad (2원)     31,900원`,
+      [44500, 31900],
+    ],
+    [
       'whole prices among ones with cents',
       'USD',
       `

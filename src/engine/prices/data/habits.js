@@ -133,7 +133,7 @@ export const HABITS = {
   GEL: {signs: 'ლარი|лари|ლ.', hints: 'e|m'},
   AMD: {signs: 'դր|դրամ|драм|др|др.'},
   AZN: {signs: 'man|man.|ман', hints: 'M', subunits: {'qəp|qəpik': 100}},
-  ILS: {signs: 'ש"ח|ש״ח|שח|שקל|שקלים|N.I.S', abroad: 'NIS', hints: '回|D'},
+  ILS: {signs: 'ש"ח|ש״ח|שח|שקל|שקלים|N.I.S', abroad: 'NIS', hints: '回|D|N'},
   AED: {
     signs: 'د.إ|درهم|دراهم|Dh|Dh.|Dhs|Dhs.|AED.',
     abroad: 'د.إ',

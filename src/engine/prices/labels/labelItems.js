@@ -15,7 +15,7 @@ const readOwnLabels = (line, items) => {
     tidy(textBetween(line, items[i - 1]?.span[1] ?? -1, item?.span[0] ?? 2)),
   );
   const last = stretches.at(-1);
-  const pricesLead = !stretches[0] && last.length > 1 && isName(last);
+  const pricesLead = !stretches[0] && /^[^(（]./.test(last) && isName(last);
   let name = '';
   return items.map((_, i) => {
     const own = stretches[pricesLead ? i + 1 : i];

@@ -9,6 +9,8 @@ import {isRuledOut} from './rulingOut.js';
 import {isFirm} from './signs.js';
 import {unitAfter} from './units.js';
 
+// Too short for a dish: a currency or a unit in a script that could not be read.
+const UNREAD_WORD = /^\ufffd{1,4}$/;
 const LEADER = /(?:(?:[.·_-] ?){3}|[…⋯‥]\.*|\|)\s*$/;
 // How many times dearer the top of a range, and the largest of a dish's sizes, can be.
 const RANGE_SPREAD = 8;
@@ -75,9 +77,14 @@ const shareAcrossRange = (line, low, high, habits) => {
 // Whether only prices, sizes and asides follow: a menu line ends in its price.
 const closesLine = (line, price, next, {currency}) => {
   const rest = line.folded.slice(price.unitEnd, next?.start);
-  const words = rest.replace(/\([^()]*\)?|[^\p{L}\p{M}\d]/gu, ' ').trim();
+  const words = rest.replace(/\([^()]*\)?|[^\p{L}\p{M}\d\ufffd]/gu, ' ').trim();
   if (!next) {
-    return words.length <= 1 || price.kinds.length > 0 || isOneOf(SIZES, words);
+    return (
+      words.length <= 1 ||
+      UNREAD_WORD.test(words) ||
+      price.kinds.length > 0 ||
+      isOneOf(SIZES, words)
+    );
   }
   // "120 (€3)" gives one price in two currencies.
   if (
@@ -108,6 +115,10 @@ const closesLine = (line, price, next, {currency}) => {
     next.closes && isAlike && (isNextSize || isNextDish || Boolean(price.range))
   );
 };
+
+const touchesLetters = ({text}, {start, unitEnd}) =>
+  /^(?:[A-Za-z+]| ?\ufffd)/.test(text.slice(unitEnd, unitEnd + 2)) ||
+  text[start - 1] === '\ufffd';
 
 const isVouchedFor = (line, price) =>
   Boolean(
@@ -161,8 +172,7 @@ export const findCandidates = (line, habits) => {
       candidates[i + 1],
     );
     price.vouched = isVouchedFor(line, price);
-    price.lettered =
-      /^[A-Za-z+]/.test(line.text[price.unitEnd] ?? '') && !price.kinds.length;
+    price.lettered = touchesLetters(line, price) && !price.kinds.length;
     price.closes = closesLine(line, price, candidates[i + 1], habits);
   }
   return candidates;

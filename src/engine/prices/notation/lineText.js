@@ -15,9 +15,9 @@ const PLAIN_FORMS = [
   [/[₀-₉]/g, low => RAISED_DIGITS[low.charCodeAt(0) - 0x2080]],
   [/(?<=\d)[·٫‚](?=\d\d(?!\d))/g, '.'],
   [/(?<=\d)[、،](?=\d{3}(?!\d))/g, ','],
-  // Letter O for zero, which no price holds.
+  // Letter O for zero, save for a tax letter after cents.
   [
-    /(?<=\d[.,]?)(?:O+|oo+)(?![A-Za-z])/g,
+    /(?<=\d[.,]?)(?<![.,]\d\d)(?:O+|oo+)(?![A-Za-z])/g,
     letters => '0'.repeat(letters.length),
   ],
 ];

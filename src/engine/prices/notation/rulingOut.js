@@ -58,6 +58,8 @@ const isInCode = (line, price) => {
     !/\p{L}\p{Ll}{3}$|\p{Lu}{5}$/u.test(before);
   return (
     followsLetters ||
+    (price.amount < 10 &&
+      (before.at(-1) === '\ufffd' || after[0] === '\ufffd')) ||
     /\d\+$/.test(before) ||
     (/[A-Z\d]-$/.test(before) && !price.paired) ||
     (/^(?:[A-Za-z]\d|-[A-Za-z\d])/.test(after) && !price.range) ||

@@ -9,13 +9,23 @@ export const isFirm = sign => Boolean(sign) && !sign.hint;
 
 const sizeOf = match => (match ? match.end - match.start : 0);
 
+// Indic and South-East Asian scripts run words together, so one letter of them must stand apart.
+const RUN_ON_SCRIPT = /[\u0900-\u0e3a\u0e40-\u109f\u1780-\u17d3]/;
+
+const isPartOfWord = (text, {start, end}) =>
+  RUN_ON_SCRIPT.test(text[start]) &&
+  text.slice(start, end).replace(/[.\p{M}]/gu, '').length === 1 &&
+  RUN_ON_SCRIPT.test((text[start - 1] ?? '') + (text[end] ?? ''));
+
 // The source currency has the first claim on a sign, unless it is only a hint of it.
-const choose = (local, foreign) => {
+const choose = (text, local, foreign) => {
   const localWins =
     sizeOf(local) > sizeOf(foreign) ||
     (sizeOf(local) === sizeOf(foreign) && !local?.value.hint);
   const match = localWins ? local : foreign;
-  return match && {start: match.start, end: match.end, ...match.value};
+  return match && !isPartOfWord(text, match)
+    ? {start: match.start, end: match.end, ...match.value}
+    : null;
 };
 
 // A reader drops the space in "Total$5" and "PizzaRM12" more often than a word ends in a sign.
@@ -37,6 +47,7 @@ export const signBefore = (line, index, habits) => {
     GAP,
   );
   const sign = choose(
+    line.text,
     habits.signs.endingAt(line.folded, end),
     foreignSigns().endingAt(line.text, end),
   );
@@ -55,6 +66,7 @@ export const signBefore = (line, index, habits) => {
 export const signAfter = (line, index, habits) => {
   const start = skipAhead(line.text, index, GAP);
   const sign = choose(
+    line.text,
     habits.signs.startingAt(line.folded, start),
     foreignSigns().startingAt(line.text, start),
   );

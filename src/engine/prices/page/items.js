@@ -2,7 +2,7 @@ import {boxAround, partOf} from '../../ocr/quads.js';
 import {printedText} from '../notation/lineText.js';
 
 // A digit less sure than this is shown as a guess.
-const SURE = 0.8;
+export const SURE = 0.8;
 
 /** The fractions of its line that a stretch of a prepared text covers. */
 export const spanOf = ({chars}, start, end) => {

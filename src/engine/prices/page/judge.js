@@ -1,5 +1,6 @@
 // Decides which numbers are prices. A sign or cents nearly settle it.
 import {textBefore} from '../notation/lineText.js';
+import {SURE} from './items.js';
 import {mended} from './misreadings.js';
 import {isWritten} from './pageStyle.js';
 import {plainPriceTest} from './plainNumbers.js';
@@ -37,14 +38,26 @@ const quantitiesAmong = candidates =>
     return isQuantity(first, second) ? first : [];
   });
 
+// Words are misread as signs too: a doubtful foreign one, digits that run on into letters, or
+// "2 won" among real prices.
+const isMisreadWord = (price, {habits, written}) =>
+  (price.currency !== habits.currency
+    ? price.text.chars[price.sign.start].confidence <
+      LEAST_FOREIGN_SIGN_CONFIDENCE
+    : written > 1 &&
+      habits.countsInThousands &&
+      price.amount > 0 &&
+      price.amount < 10) ||
+  (price.lettered &&
+    price.end === price.digitsEnd &&
+    price.decimals === 0 &&
+    price.confidence < SURE);
+
 export const choosePrices = (candidates, page) => {
-  const {currency, dearest} = page.habits;
+  const {dearest} = page.habits;
   const quantities = new Set(page.isReceipt ? quantitiesAmong(candidates) : []);
   const tests = {
-    signed: price =>
-      price.currency === currency ||
-      price.text.chars[price.sign.start].confidence >=
-        LEAST_FOREIGN_SIGN_CONFIDENCE,
+    signed: price => !isMisreadWord(price, page),
     money: price =>
       (price.amount <= dearest * MONEY_HEADROOM || Boolean(price.sign)) &&
       (page.isReceipt

@@ -26,7 +26,12 @@ const lostItsPoint = (price, page) => {
   }
   const fits = middle => ratio(price.amount / 100, middle) < SPREAD;
   if (price.form === 'plain') {
-    return page.written < 4 && fits(page.centsMiddle) && standsOut(price, page);
+    return (
+      page.written < 4 &&
+      page.pictured < 6 &&
+      fits(page.centsMiddle) &&
+      standsOut(price, page)
+    );
   }
   const rows = rowsAround(price);
   const withCents = rows.filter(({decimals}) => decimals === 2);

@@ -12,24 +12,25 @@ const NEIGHBOUR_SPREAD = 4;
 const FEW_LINES = 3;
 
 // Of the numbers in a row the price comes last, unless they are the prices of several sizes.
-const precedesPrice = ({
-  nextInRow: next,
-  amount,
-  decimals,
-  sign,
-  start,
-  cell,
-}) => {
-  if (!next || (sign && sign.start > start)) {
+const precedesPrice = price => {
+  const {nextInRow: next, sign, cell} = price;
+  if (!next || sign?.start > price.start) {
     return false;
   }
-  const spread = ratio(next.amount, amount);
   if (next.sign) {
     return !sign || next.sign.start > next.start;
   }
-  return isWritten(next)
-    ? decimals > 0 || next.decimals === 0 || spread > 1.6
-    : spread > NEIGHBOUR_SPREAD && next.cell.index !== cell.index;
+  const spread = ratio(next.amount, price.amount);
+  if (isWritten(next)) {
+    return price.decimals > 0 || next.decimals === 0 || spread > 1.6;
+  }
+  // A weight stays with the name, well apart from the price.
+  const endsName =
+    price.hasOwnWords &&
+    (price.lettered || next.cell.left - cell.right > 4 * cell.size);
+  return (
+    next.cell.index !== cell.index && (spread > NEIGHBOUR_SPREAD || endsName)
+  );
 };
 
 const describeColumn = column => {
@@ -79,7 +80,9 @@ const joinsPlainColumn = (price, column, page) => {
     other?.closes && ratio(price.amount, other.amount) < NEIGHBOUR_SPREAD;
   const fits =
     price.priced ||
-    ratio(price.amount, column.plainMiddle) < LIST_SPREAD ||
+    // A letter at its end may be a misread digit: 5S for 55.
+    ratio(price.amount, column.plainMiddle) <
+      (price.lettered ? NEIGHBOUR_SPREAD : LIST_SPREAD) ||
     (price.labelled &&
       [-1, 1].some(step => isNear(price.column[price.row + step])));
   const needed =
@@ -119,7 +122,7 @@ const standsByItself = (price, column, page) => {
     price.lettered ||
     !isRound(price, page.habits) ||
     // Along a shelf, the next number is the next tag's.
-    (precedesPrice(price) && page.tallAlone < 3) ||
+    (precedesPrice(price) && !(price.alone && page.tallAlone >= 3)) ||
     (column.plain >= 3 && column.holdsOtherNumbers) ||
     (isYear(price) &&
       (page.habits.magnitude < 30 || price.amount % 10 !== 0) &&
@@ -132,6 +135,7 @@ const standsByItself = (price, column, page) => {
     !(price.alone && price.printed < 10) &&
     !page.isWrittenOut &&
     page.listed >= 3 &&
+    price.cell.size >= 0.25 * page.tallest &&
     ratio(price.amount, page.listedMiddle) < LIST_SPREAD / 2 &&
     // "Till: 12" is a field of a receipt.
     !(page.isReceipt && /: ?$/.test(price.text.text.slice(0, price.start)));

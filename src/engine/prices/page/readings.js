@@ -65,7 +65,9 @@ const supplyThousands = (candidates, habits) => {
     return;
   }
   // One small amount with its sign may well be meant: a bag for Rp 200.
-  for (const price of short.filter(({sign}) => !sign || signed.length > 1)) {
+  for (const price of short.filter(
+    ({sign}) => !sign || signed.length > inFull.length + 1,
+  )) {
     price.guess = {reason: 'thousands', alternative: price.amount};
     price.amount = scaled(price.amount, 1000);
   }
