@@ -1,8 +1,9 @@
 // Frames in, steady chips out. docs/live-view.md describes the steps.
 import {boxAround} from '../ocr/quads.js';
-import {interpret, showPrices} from '../tracking/chips.js';
+import {showPrices} from '../tracking/chips.js';
 import {followTracks} from '../tracking/follow.js';
 import {createHinter} from '../tracking/hints.js';
+import {interpret} from '../tracking/interpret.js';
 import {ROUGH_PIXELS, createLookout} from '../tracking/lookout.js';
 import {mergeDetection} from '../tracking/merge.js';
 import {sizeOf} from '../tracking/places.js';

@@ -7,26 +7,25 @@ const SETTLED = 1.2;
 // A quick reading has had no second opinion.
 const QUICK_WORTH = 0.5;
 
-// Readings agree when they have the same figures, whatever they make of the words.
-const FIGURES = /[\p{N}\p{Sc}〇一二三四五六七八九十百千万]/u;
+// Readings agree when they have the same numbers and signs, whatever they make of the words.
+const NUMERAL = '[\\p{N}〇一二三四五六七八九十百千万]';
+const NUMBER = new RegExp(`${NUMERAL}+(?:[.,]${NUMERAL}+)*`, 'gu');
+const FIGURE = new RegExp(`${NUMERAL}|\\p{Sc}`, 'u');
 
 export const figuresOf = line =>
-  line.chars.filter(({char}) => FIGURES.test(char));
+  line.chars.filter(({char}) => FIGURE.test(char));
+
+const numbersIn = text => text.replace(/,/g, '.').match(NUMBER) ?? [];
 
 const voteOf = (line, {quick} = {}) => {
   const worth = quick ? QUICK_WORTH : 1;
-  const figures = figuresOf(line);
-  const marked = line.text.replace(/(\p{N})[.,](?=\p{N})/gu, '$1\n');
+  const numbers = numbersIn(line.text);
+  const confidences = figuresOf(line).map(({confidence}) => confidence);
   return {
     line,
-    key: [...marked]
-      .filter(char => char === '\n' || FIGURES.test(char))
-      .join(''),
-    weight:
-      worth *
-      (figures.length
-        ? Math.min(...figures.map(({confidence}) => confidence))
-        : 0.5),
+    numbers,
+    key: [...numbers, ...(line.text.match(/\p{Sc}/gu) ?? [])].join(' '),
+    weight: worth * (confidences.length ? Math.min(...confidences) : 0.5),
     // Of readings that agree, the one with the most glyphs read surely is kept.
     merit:
       worth *
@@ -36,13 +35,7 @@ const voteOf = (line, {quick} = {}) => {
 
 export const readAlike = (a, b) => voteOf(a).key === voteOf(b).key;
 
-export const NO_VOTES = {
-  votes: [],
-  leader: null,
-  agreeing: 0,
-  isSettled: false,
-  isContested: false,
-};
+export const NO_VOTES = {votes: [], leader: null, isSettled: false};
 
 /** The ballot with one more reading. Its `leader.line` is the reading to use. */
 export const withVote = (ballot, line, options) => {
@@ -60,16 +53,22 @@ export const withVote = (ballot, line, options) => {
   const leader = takesOver ? vote : incumbent;
   const rivals = votes.filter(({key}) => key !== leader.key);
   const lead = supportOf(leader) - Math.max(0, ...rivals.map(supportOf));
-  const isFull = votes.length === MAX_READINGS;
   return {
     votes,
     leader,
-    agreeing: votesFor(leader.key).length,
     isSettled:
-      isFull ||
+      votes.length === MAX_READINGS ||
       lead >= SETTLED ||
       (votes.length >= 3 && !rivals.length) ||
       votes.every(({key}) => !key),
-    isContested: isFull && lead < SETTLED && rivals.length > 1,
   };
+};
+
+/** How many readings are for the numbers in `text`, and how many against. Null if it has none. */
+export const tallyOf = ({votes}, text) => {
+  const wanted = numbersIn(text);
+  const pro = votes.filter(({numbers}) =>
+    wanted.every(number => numbers.includes(number)),
+  ).length;
+  return wanted.length ? {pro, contra: votes.length - pro} : null;
 };

@@ -50,14 +50,12 @@ const legible = (tracks, now) => {
 
 const longestWaitingFirst = (a, b) => a.readAt - b.readAt;
 
-// A line that shows no price gets further readings only if a misreading may be hiding one.
+// A line that shows no price gets a second reading only if a misreading may be hiding one.
 const isInQuestion = track => {
-  const {votes, leader, agreeing, isSettled} = track.ballot;
+  const {votes, leader, isSettled} = track.ballot;
   return (
     !isSettled &&
-    (isPriced(track) ||
-      !leader ||
-      (leader.weight < SURE && agreeing < 2 && votes.length < 3))
+    (isPriced(track) || !leader || (leader.weight < SURE && votes.length < 2))
   );
 };
 

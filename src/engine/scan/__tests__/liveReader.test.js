@@ -189,7 +189,7 @@ describe('a moving hand', () => {
 
   it('never shows a part of a price that slides over the edge', async () => {
     const live = startLive({currency: 'JPY'});
-    const picture = await tag('¥12800');
+    const picture = await tag('¥12 800');
     const out = await live.show(picture, 12, {pose: i => ({x: 20 * i})});
     const held = await live.show(picture, 6, {pose: () => ({x: 190})});
     const back = await live.show(picture, 14, {
