@@ -1,5 +1,7 @@
 import {ActivityIndicator, View} from 'react-native';
+import strings from 'localization';
 import {radius, space, themedStyles, useColors} from 'theme';
+import {Button} from '../Button/Button';
 import {Icon} from '../Icon/Icon';
 import {Heading, Text} from '../Text/Text';
 
@@ -37,6 +39,12 @@ export const Placard = ({icon, title, text, children}) => {
     </View>
   );
 };
+
+export const LoadFailed = ({onRetry, ...words}) => (
+  <Placard icon="database-alert-outline" {...words}>
+    <Button title={strings.common.retry} onPress={onRetry} />
+  </Placard>
+);
 
 export const Waiting = ({text}) => {
   const styles = useStyles();

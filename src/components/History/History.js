@@ -3,7 +3,7 @@ import {FlatList} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from 'common/Button/Button';
 import {ConfirmDialog} from 'common/ConfirmDialog/ConfirmDialog';
-import {Placard, Waiting} from 'common/Placard/Placard';
+import {LoadFailed, Placard, Waiting} from 'common/Placard/Placard';
 import {Screen} from 'common/Screen/Screen';
 import strings from 'localization';
 import {ROUTE} from 'navigation/routes';
@@ -53,15 +53,11 @@ export const History = ({navigation}) => {
   const placeholder = {
     loading: <Waiting text={strings.common.loading} />,
     failed: (
-      <Placard
-        icon="database-alert-outline"
+      <LoadFailed
         title={text.failedTitle}
-        text={text.failed}>
-        <Button
-          title={strings.common.retry}
-          onPress={() => dispatch(historyRequested())}
-        />
-      </Placard>
+        text={text.failed}
+        onRetry={() => dispatch(historyRequested())}
+      />
     ),
     ready: (
       <Placard icon="history" title={text.emptyTitle} text={text.empty}>

@@ -1,10 +1,10 @@
 import {useEffect} from 'react';
 import {ActivityIndicator} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {Button, IconButton} from 'common/Button/Button';
+import {IconButton} from 'common/Button/Button';
 import {RowGroup} from 'common/Card/Card';
 import {Icon} from 'common/Icon/Icon';
-import {Placard, Waiting} from 'common/Placard/Placard';
+import {LoadFailed, Waiting} from 'common/Placard/Placard';
 import {Row} from 'common/Row/Row';
 import {Screen} from 'common/Screen/Screen';
 import {Caption} from 'common/Text/Text';
@@ -60,15 +60,11 @@ export const LanguagePacks = ({navigation}) => {
     <Screen title={text.packs} onBack={navigation.goBack}>
       {listing === 'loading' && <Waiting text={strings.common.loading} />}
       {listing === 'failed' && (
-        <Placard
-          icon="translate-off"
+        <LoadFailed
           title={text.packsFailed}
-          text={text.failed}>
-          <Button
-            title={strings.common.retry}
-            onPress={() => dispatch(packsRequested())}
-          />
-        </Placard>
+          text={text.failed}
+          onRetry={() => dispatch(packsRequested())}
+        />
       )}
       {listing === 'ready' && (
         <>

@@ -2,8 +2,7 @@ import {View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 import {Banner} from 'common/Banner/Banner';
-import {Button} from 'common/Button/Button';
-import {Placard, Waiting} from 'common/Placard/Placard';
+import {LoadFailed, Placard, Waiting} from 'common/Placard/Placard';
 import {Screen} from 'common/Screen/Screen';
 import strings from 'localization';
 import {saveRetried, storageLoadRequested} from 'store/app/slice';
@@ -24,15 +23,11 @@ const Closed = ({status}) => {
         <Placard icon="update" title={text.tooNewTitle} text={text.tooNew} />
       )}
       {status === 'failed' && (
-        <Placard
-          icon="database-alert-outline"
+        <LoadFailed
           title={text.failedTitle}
-          text={text.failed}>
-          <Button
-            title={strings.common.retry}
-            onPress={() => dispatch(storageLoadRequested())}
-          />
-        </Placard>
+          text={text.failed}
+          onRetry={() => dispatch(storageLoadRequested())}
+        />
       )}
     </Screen>
   );

@@ -28,6 +28,7 @@ export const credits = [
   ],
   ['Currency, number and word data', 'Unicode CLDR. Unicode License v3'],
   ['CC-CEDICT', 'MDBG and contributors. CC BY-SA 4.0'],
+  ['OpenCC', 'Carbo Kuo and contributors. Apache License 2.0'],
   ['Menu glossary', 'Model-written for this app'],
   ['Poppins', 'The Poppins Project Authors. SIL Open Font License 1.1'],
   ['Material Design Icons', 'Pictogrammers. Apache License 2.0'],

@@ -59,7 +59,7 @@ export const createPersistence = (
         if (texts[key] !== null && texts[key] !== 'null') {
           const result = readRecord(texts[key], record);
           values[key] = result.value;
-          if (result.damaged) {
+          if (result.damaged || damaged.includes(record.needs)) {
             damaged.push(key);
             owed[`unreadable/${key}/${Date.now()}`] = texts[key];
           }

@@ -94,6 +94,7 @@ const usageCounter = v.object({day, scansUsed: count});
 /**
  * One storage key each, with the part of the state that it holds.
  * A `list` is checked item by item, so that one damaged item does not take the others.
+ * A record that `needs` a damaged one may lose items with it, so a copy is set aside too.
  * A record that is absent or unreadable leaves its slice's initial value.
  */
 export const RECORDS = {
@@ -102,7 +103,7 @@ export const RECORDS = {
   rateHistory: {shape: rateHistory, select: state => state.rates.history},
   lastRefresh: {shape: lastRefresh, select: state => state.rates.lastRefresh},
   pairs: {list: pair, select: state => state.watchlist},
-  alerts: {list: alert, select: state => state.alerts.items},
+  alerts: {list: alert, needs: 'pairs', select: state => state.alerts.items},
   entitlement: {shape: entitlement, select: state => state.premium.entitlement},
   usage: {list: usageCounter, select: state => state.usage},
 };

@@ -2,7 +2,7 @@ import {createSlice} from '@reduxjs/toolkit';
 import {formatISO} from 'date-fns/formatISO';
 import {storageLoaded} from '../app/slice';
 
-export const FREE_SCANS_PER_DAY = 10;
+const FREE_SCANS_PER_DAY = 10;
 
 // Flying west can bring back a date that has already ended, with the scans used on it.
 const DAYS_KEPT = 3;

@@ -1,7 +1,7 @@
 import {createLocalStorage} from 'services/storage/local';
 import {saveRetried, storageLoadRequested} from 'store/app/slice';
 import {pairSwapped} from 'store/settings/slice';
-import {settingsRecord, storedRecords} from 'testing/records';
+import {alertRecord, settingsRecord, storedRecords} from 'testing/records';
 import {settle, startApp} from 'testing/startApp';
 import {createPersistence} from '../createPersistence';
 import {MIGRATIONS} from '../migrations';
@@ -87,6 +87,14 @@ test('damaged records and list items are set aside once, and the rest opens', as
   expect(setAside.map(([, text]) => text).sort()).toEqual(
     Object.values(damaged).sort(),
   );
+});
+
+test('alerts whose pairs are unreadable are set aside with them', async () => {
+  const alerts = JSON.stringify([alertRecord()]);
+  const storage = await storageWith({pairs: '[{"id"', alerts});
+  await startApp({storage});
+  expect(storage.records.entries.get('alerts')).toBe('[]');
+  expect([...storage.records.entries.values()]).toContain(alerts);
 });
 
 test('the format is version 1', () => {
