@@ -1,6 +1,6 @@
 import {decodeSteps} from './decode.js';
 import {quadsFromEdges} from './regions.js';
-import {COLUMN_BYTES, LINE_HEIGHT, planStrip} from './strips.js';
+import {COLUMN_BYTES, LINE_HEIGHT, batchesOf, planStrip} from './strips.js';
 
 const DETECTOR_GRID = 32;
 const DETECT_PIXELS = 700000;
@@ -86,19 +86,22 @@ export const createOcr = ({ort, loadModel, manifest, threads}) => {
 
     /** Gives each quad's pixels as a level strip. */
     async cut(frame, quads) {
-      if (!quads.length) {
-        return [];
+      const strips = [];
+      for (const batch of batchesOf(quads)) {
+        const {window, pieces, owners, spans} = planStrip(frame, batch);
+        const {strip} = await run('cutter', {
+          pixels: pixelsOf(frame),
+          window: new ort.Tensor('int32', window),
+          pieces: new ort.Tensor('float32', pieces, [batch.length, 1, 7]),
+          owners: new ort.Tensor('int32', owners),
+        });
+        for (const [first, end] of spans) {
+          strips.push(
+            strip.data.slice(first * COLUMN_BYTES, end * COLUMN_BYTES),
+          );
+        }
       }
-      const {window, pieces, owners, spans} = planStrip(frame, quads);
-      const {strip} = await run('cutter', {
-        pixels: pixelsOf(frame),
-        window: new ort.Tensor('int32', window),
-        pieces: new ort.Tensor('float32', pieces, [quads.length, 1, 7]),
-        owners: new ort.Tensor('int32', owners),
-      });
-      return spans.map(([first, end]) =>
-        strip.data.slice(first * COLUMN_BYTES, end * COLUMN_BYTES),
-      );
+      return strips;
     },
 
     /** Reads a strip with one model. Only the tiny model has a probe. */

@@ -2,6 +2,7 @@ import {isDigit} from './glyphs.js';
 
 const BLANK = 0;
 const FAINT_MARK = 0.2;
+const WIDER = 1.3;
 const WIDE_STEPS = 6;
 
 /**
@@ -25,7 +26,7 @@ const withFaintMarks = (glyphs, runnerUpAt) => {
       const {char, confidence} = runnerUpAt(at);
       if (
         confidence > FAINT_MARK &&
-        (/[.,]/.test(char) || (char === ' ' && pitch > usual))
+        (/[.,]/.test(char) || (char === ' ' && pitch > WIDER * usual))
       ) {
         return [glyph, {char, confidence, step}];
       }

@@ -25,6 +25,14 @@ export const SCRIPTS = {
   other: null,
 };
 
+export const isScriptModel = model => model !== 'tiny' && model !== 'small';
+
+/** The signs to take from the probe: a script's own model reads that script's words better. */
+export const signsBeyond = model =>
+  Object.keys(SIGNS).filter(
+    sign => !isScriptModel(model) || /\p{Sc}/u.test(sign),
+  );
+
 export const KINDS = [
   'plain',
   // A digit set smaller than the number beside it, as cents are.

@@ -1,4 +1,5 @@
-// A glyph is {char, confidence, step, runnerUp?}; `step` is where in the strip it was read.
+// A glyph is {char, confidence, step, runnerUp?, settled?}. `step` is where in the strip it was
+// read, and `settled` marks a sign that the probe has put in.
 import {boxAround} from './quads.js';
 import {meanOf} from './probe.js';
 

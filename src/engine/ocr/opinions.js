@@ -92,7 +92,7 @@ const isUnsure = ({char, confidence, runnerUp}, sure) => {
   );
 };
 
-const isDoubtful = (glyphs, first, last, {large, kana}) => {
+const isDoubtful = (glyphs, first, last, {large, script}) => {
   const number = glyphs.slice(first, last + 1);
   const beside = [glyphs[first - 1], glyphs[last + 1]].filter(Boolean);
   const isInWords =
@@ -105,7 +105,7 @@ const isDoubtful = (glyphs, first, last, {large, kana}) => {
   // In large print the tiny model can be sure of every digit and still skip the point.
   const mayLackPoint = large && number.length > 2 && number.every(isDigit);
   return (
-    kana ||
+    script === 'kana' ||
     mayLackPoint ||
     number.some(glyph => isUnsure(glyph, large ? SURE_IN_LARGE_PRINT : SURE)) ||
     beside.some(glyph => isUnsure(glyph, SURE_BESIDE))
@@ -113,13 +113,13 @@ const isDoubtful = (glyphs, first, last, {large, kana}) => {
 };
 
 /** The ranges of steps, as [from, to], around numbers that are worth a second opinion. */
-export const doubtfulRanges = (glyphs, line) => {
+export const doubtfulRanges = (glyphs, traits) => {
   const ranges = [];
   for (const stretch of stretchesOf(glyphs, ({char}) => IN_NUMBER.test(char))) {
     const digits = stretch.filter(isDigit);
     const first = glyphs.indexOf(digits[0]);
     const last = glyphs.indexOf(digits[digits.length - 1]);
-    if (first < 0 || !isDoubtful(glyphs, first, last, line)) {
+    if (first < 0 || !isDoubtful(glyphs, first, last, traits)) {
       continue;
     }
     const from = seamFrom(glyphs, Math.max(0, first - NEIGHBOURS), -1);
@@ -136,28 +136,24 @@ export const doubtfulRanges = (glyphs, line) => {
 
 export const WHOLE_LINE = [[-Infinity, Infinity]];
 
-/** The reading's glyphs, with those in `ranges` as `model` reads them. */
+export const isWithin = (ranges, {step}) =>
+  ranges.some(([from, to]) => step > from && step <= to);
+
+/** The glyphs in `ranges` as `model` reads them, weighed against the first reading. */
 export const readAgain = async (ocr, {strip, glyphs}, ranges, model) => {
   const stepBytes = STEP * COLUMN_BYTES;
-  let result = glyphs;
-  for (const [from, to] of ranges) {
-    const isInside = ({step}) => step > from && step <= to;
-    const offset = Math.max(0, Math.ceil(from) - CONTEXT_STEPS);
+  const better = [];
+  for (const range of ranges) {
+    const [from, to] = range.map(Math.ceil);
+    const offset = Math.max(0, from - CONTEXT_STEPS);
     const part = strip.slice(
       offset * stepBytes,
-      (Math.ceil(to) + CONTEXT_STEPS) * stepBytes,
+      (to + CONTEXT_STEPS) * stepBytes,
     );
-    const better = (await ocr.recognize(part, model)).glyphs
+    const read = (await ocr.recognize(part, model)).glyphs
       .map(glyph => weighed({...glyph, step: glyph.step + offset}, glyphs))
-      .filter(isInside);
-    const points = glyphs.filter(
-      glyph => isInside(glyph) && isLostPoint(glyph, better),
-    );
-    result = inOrder([
-      ...result.filter(glyph => !isInside(glyph)),
-      ...better,
-      ...points,
-    ]);
+      .filter(glyph => isWithin([range], glyph));
+    better.push(...read, ...glyphs.filter(glyph => isLostPoint(glyph, read)));
   }
-  return result;
+  return inOrder(better);
 };

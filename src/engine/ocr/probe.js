@@ -1,14 +1,13 @@
 // Reads the probe's output, {kinds, chances}: each step's likeliest kind and every kind's chance.
-import {KINDS, SCRIPTS} from './glyphKinds.js';
+import {KINDS} from './glyphKinds.js';
 
 const INDEX = Object.fromEntries(KINDS.map((kind, i) => [kind, i]));
-const SCRIPT_NAMES = Object.keys(SCRIPTS);
 
 export const chanceAt = ({chances}, step, kind) =>
   chances[step * KINDS.length + INDEX[kind]];
 
-/** The chance that the step lies on any script that the tiny model cannot read. */
-export const foreignAt = (probe, step, scripts = SCRIPT_NAMES) =>
+/** The chance that the step lies on one of `scripts`. */
+export const foreignAt = (probe, step, scripts) =>
   scripts.reduce((sum, script) => sum + chanceAt(probe, step, script), 0);
 
 export const meanOf = (list, measure) =>
@@ -26,7 +25,7 @@ export const shareOf = (probes, kind) => {
   return sum / steps;
 };
 
-/** Stretches of one kind other than plain, as {kind, first, last, peak, strength}. */
+/** Stretches of one kind other than plain, as {kind, first, last, strength}. */
 export const runsOf = probe => {
   const runs = [];
   probe.kinds.forEach((index, step) => {
@@ -39,10 +38,7 @@ export const runsOf = probe => {
     }
     const run = runs[runs.length - 1];
     run.last = step;
-    if (chanceAt(probe, step, kind) > run.strength) {
-      run.strength = chanceAt(probe, step, kind);
-      run.peak = step;
-    }
+    run.strength = Math.max(run.strength, chanceAt(probe, step, kind));
   });
   return runs;
 };

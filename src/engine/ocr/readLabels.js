@@ -1,4 +1,4 @@
-import {SCRIPTS, SIGNS} from './glyphKinds.js';
+import {SCRIPTS, signsBeyond} from './glyphKinds.js';
 import {inOrder, lineOf} from './glyphs.js';
 import {withoutLookAlikes} from './lookAlikes.js';
 import {SUPERSCRIPTS} from './smallDigits.js';
@@ -23,10 +23,9 @@ const betterModelFor = (ocr, {script, unreadable, model, text, chars}) => {
 };
 
 /** The new glyphs, but with the signs and small digits that only the probe could see. */
-const withProbedGlyphs = (glyphs, {chars}, steps) => {
-  const kept = chars.filter(
-    ({char}) => char in SIGNS || SUPERSCRIPTS.includes(char),
-  );
+const withProbedGlyphs = (glyphs, {chars, steps, model}) => {
+  const probed = signsBeyond(model).join('') + SUPERSCRIPTS;
+  const kept = chars.filter(({char}) => probed.includes(char));
   const isCovered = ({step}) =>
     kept.some(
       ({start, end}) =>
@@ -53,12 +52,10 @@ export const readLabels = async (ocr, frame, lines, {currency}) => {
     const model = betterModelFor(ocr, line);
     const steps = stepsIn(strips[i]);
     const {glyphs} = await ocr.recognize(strips[i], model);
+    const base = {...line, steps, model};
     better.set(
       line,
-      lineOf(
-        withProbedGlyphs(withoutLookAlikes(glyphs, currency), line, steps),
-        {...line, steps, model},
-      ),
+      lineOf(withProbedGlyphs(withoutLookAlikes(glyphs, currency), base), base),
     );
   }
   return lines.map(line => better.get(line) ?? line);

@@ -1,11 +1,12 @@
 import {currencyInfo} from '../money/currencies.js';
 import {firstReadings, isStacked} from './direction.js';
-import {SCRIPTS} from './glyphKinds.js';
-import {lineOf, textOf} from './glyphs.js';
+import {SCRIPTS, isScriptModel} from './glyphKinds.js';
+import {inOrder, lineOf, textOf} from './glyphs.js';
 import {withoutLookAlikes} from './lookAlikes.js';
 import {
   WHOLE_LINE,
   doubtfulRanges,
+  isWithin,
   readAgain,
   withAlternatives,
 } from './opinions.js';
@@ -18,28 +19,64 @@ const NUMERAL = /[\d〇一二三四五六七八九十百千万円元]/;
 // Their digits are as foreign to the tiny model as their letters.
 const OWN_DIGITS = ['arabic', 'devanagari'];
 
-// A script's own model is trusted with the whole line.
-const unknownTo = (model, scripts) =>
-  ['tiny', 'small'].includes(model)
-    ? scripts.filter(script => SCRIPTS[script] !== model)
-    : [];
+/** A model's glyphs, with what the probe knows better put right. */
+const corrected = (glyphs, {probe}, page, model) => {
+  const signed = withoutLookAlikes(
+    withSigns(glyphs, probe, page, model),
+    page.currency,
+  );
+  const unknown = page.scripts.filter(script => SCRIPTS[script] !== model);
+  return isScriptModel(model) ? signed : withoutScripts(signed, probe, unknown);
+};
 
 /** Which model should read which part of the line again, for the sake of its prices. */
-const secondOpinionFor = (ocr, frame, {quad, glyphs, script, vertical}) => {
+const secondOpinionFor = (ocr, glyphs, traits) => {
   const hasNumeral = NUMERAL.test(textOf(glyphs));
-  const own = SCRIPTS[script];
+  const own = SCRIPTS[traits.script];
   if (
-    own !== 'small' &&
     ocr.has(own) &&
-    (hasNumeral || OWN_DIGITS.includes(script))
+    isScriptModel(own) &&
+    (hasNumeral || OWN_DIGITS.includes(traits.script))
   ) {
     return {model: own, ranges: WHOLE_LINE};
   }
-  const line = {large: isLarge(quad, frame), kana: script === 'kana'};
-  return {
-    model: 'small',
-    ranges: vertical && hasNumeral ? WHOLE_LINE : doubtfulRanges(glyphs, line),
+  const ranges =
+    traits.vertical && hasNumeral ? WHOLE_LINE : doubtfulRanges(glyphs, traits);
+  return {model: 'small', ranges};
+};
+
+const readLine = async (ocr, reading, {frame, page, quick}) => {
+  const {quad, probe} = reading;
+  const traits = {
+    script: scriptOf(probe, page),
+    vertical: isStacked(reading) && runsDownward(quad),
+    large: isLarge(quad, frame),
+    hasCents: currencyInfo(page.currency).legalDigits > 0,
   };
+  const finish = (glyphs, model) =>
+    lineOf(withSmallDigits(withAlternatives(glyphs), probe, traits), {
+      ...traits,
+      quad,
+      model,
+      steps: probe.kinds.length,
+    });
+
+  const first = corrected(reading.glyphs, reading, page, 'tiny');
+  const {model, ranges} = secondOpinionFor(ocr, first, traits);
+  if (quick || !ranges.length) {
+    return finish(first, 'tiny');
+  }
+  const second = corrected(
+    await readAgain(ocr, reading, ranges, model),
+    reading,
+    page,
+    model,
+  );
+  const glyphs = inOrder([
+    ...first.filter(glyph => !isWithin(ranges, glyph)),
+    ...second.filter(glyph => isWithin(ranges, glyph)),
+  ]);
+  return finish(glyphs, ranges === WHOLE_LINE ? model : 'tiny');
 };
 
 /**
@@ -49,45 +86,9 @@ const secondOpinionFor = (ocr, frame, {quad, glyphs, script, vertical}) => {
 export const readLines = async (ocr, frame, quads, {currency, quick}) => {
   const readings = await firstReadings(ocr, frame, quads);
   const page = {currency, scripts: pageScripts(readings, currency)};
-  const hasCents = currencyInfo(currency).legalDigits > 0;
   const lines = [];
   for (const reading of readings) {
-    const {quad, probe} = reading;
-    const script = scriptOf(probe, page);
-    const vertical = isStacked(reading) && runsDownward(quad);
-    const corrected = (glyphs, model) =>
-      withoutScripts(
-        withoutLookAlikes(withSigns(glyphs, probe, page), currency),
-        probe,
-        unknownTo(model, page.scripts),
-      );
-
-    const first = corrected(reading.glyphs, 'tiny');
-    const {model, ranges} = secondOpinionFor(ocr, frame, {
-      quad,
-      glyphs: first,
-      script,
-      vertical,
-    });
-    const again = !quick && ranges.length > 0;
-    const glyphs = again
-      ? corrected(await readAgain(ocr, reading, ranges, model), model)
-      : first;
-    lines.push(
-      lineOf(
-        withSmallDigits(withAlternatives(glyphs), probe, {
-          large: isLarge(quad, frame),
-          hasCents,
-        }),
-        {
-          quad,
-          steps: probe.kinds.length,
-          vertical,
-          script,
-          model: again && ranges === WHOLE_LINE ? model : 'tiny',
-        },
-      ),
-    );
+    lines.push(await readLine(ocr, reading, {frame, page, quick}));
   }
   return lines;
 };

@@ -17,6 +17,11 @@ const CURRENCIES = {
 const PAGE_STEPS = 40;
 const WORD_STEPS = 3;
 const CLEAR = 0.9;
+// How foreign glyphs must look to be hidden. Losing a real digit would change an amount.
+const FOREIGN_LETTERS = 0.4;
+const FOREIGN_STRAY = 0.2;
+const FOREIGN_NUMBER = 0.55;
+const FOREIGN_DIGIT = 0.8;
 
 // The probe mixes up Thai with Lao, Georgian and their like.
 const ROUND = ['thai', 'other'];
@@ -65,51 +70,47 @@ export const scriptOf = (probe, {scripts, currency}) => {
 
 const isLetter = ({char}) => /[^\s\d.,:()/\-–…·%\p{Sc}]/u.test(char);
 
+/** The glyphs of a word that a model made up. `foreignness` measures any list of them. */
+const madeUpIn = (word, foreignness) => {
+  const each = (glyphs, least) =>
+    glyphs.filter(glyph => foreignness([glyph]) > least);
+  const letters = stretchesOf(word, isLetter).flatMap(run =>
+    foreignness(run) > FOREIGN_LETTERS ? run : [],
+  );
+  const digits = stretchesOf(word, isDigit).flatMap(run => {
+    const isStray = letters.length > 0 && run.length === 1;
+    return foreignness(run) > (isStray ? FOREIGN_STRAY : FOREIGN_NUMBER)
+      ? run
+      : each(run, FOREIGN_DIGIT);
+  });
+  return [...letters, ...digits, ...each(word, CLEAR)];
+};
+
+const unreadableAt = step => ({char: UNREADABLE, confidence: 0, step});
+
 /** Replaces the glyphs that lie on `scripts`, and marks words that gave no glyph at all. */
 export const withoutScripts = (glyphs, probe, scripts) => {
+  if (!scripts.length) {
+    return glyphs;
+  }
   const foreignness = list =>
     meanOf(list, ({step}) => foreignAt(probe, Math.round(step), scripts));
-  const hidden = new Set();
-  const hide = list => list.forEach(glyph => hidden.add(glyph));
-  for (const word of stretchesOf(
+  const words = stretchesOf(
     glyphs,
     ({char, settled}) => char !== ' ' && !settled,
-  )) {
-    for (const letters of stretchesOf(word, isLetter)) {
-      hide(
-        foreignness(letters) > 0.4
-          ? letters
-          : letters.filter(glyph => foreignness([glyph]) > CLEAR),
-      );
-    }
-    for (const digits of stretchesOf(word, isDigit)) {
-      hide(
-        foreignness(digits) > 0.55
-          ? digits
-          : digits.filter(glyph => foreignness([glyph]) > 0.8),
-      );
-    }
-    hide(word.filter(glyph => foreignness([glyph]) > CLEAR));
-  }
-  const skipped = clearRuns(probe)
-    .filter(
-      ({kind, first, last}) =>
-        scripts.includes(kind) &&
-        !glyphs.some(
-          ({step, char}) => char !== ' ' && step >= first && step <= last,
-        ),
-    )
-    .map(({first, last}) => ({
-      char: UNREADABLE,
-      confidence: 0,
-      step: (first + last) / 2,
-    }));
+  );
+  const madeUp = new Set(words.flatMap(word => madeUpIn(word, foreignness)));
+  const skipped = clearRuns(probe).filter(
+    ({kind, first, last}) =>
+      scripts.includes(kind) &&
+      !glyphs.some(
+        ({step, char}) => char !== ' ' && step >= first && step <= last,
+      ),
+  );
   return inOrder([
     ...glyphs.map(glyph =>
-      hidden.has(glyph)
-        ? {char: UNREADABLE, confidence: 0, step: glyph.step}
-        : glyph,
+      madeUp.has(glyph) ? unreadableAt(glyph.step) : glyph,
     ),
-    ...skipped,
+    ...skipped.map(({first, last}) => unreadableAt((first + last) / 2)),
   ]);
 };

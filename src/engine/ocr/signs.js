@@ -1,5 +1,5 @@
 // Puts in the currency signs that the probe sees and the recogniser misread or skipped.
-import {SIGNS} from './glyphKinds.js';
+import {SIGNS, signsBeyond} from './glyphKinds.js';
 import {UNREADABLE, isDigit} from './glyphs.js';
 import {chanceAt, runsOf} from './probe.js';
 
@@ -48,9 +48,9 @@ const withHintedSigns = (glyphs, probe, {currency}) => {
   );
 };
 
-export const withSigns = (glyphs, probe, page) =>
+export const withSigns = (glyphs, probe, page, model) =>
   runsOf(probe)
-    .filter(({kind}) => kind in SIGNS)
+    .filter(({kind}) => signsBeyond(model).includes(kind))
     .reduce(
       (current, run) => {
         const isStandIn = ({char, step}) =>

@@ -7,6 +7,8 @@ export const COLUMN_BYTES = LINE_HEIGHT * 3;
 export const STEP = 8;
 const MIN_COLUMNS = 16;
 const MAX_COLUMNS = 2400;
+// The cutter holds about 1 kB a column while it runs.
+const BATCH_COLUMNS = 16000;
 
 export const stepsIn = strip => strip.length / (STEP * COLUMN_BYTES);
 
@@ -15,6 +17,21 @@ const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 const columnsFor = quad => {
   const natural = (LINE_HEIGHT * lengthOf(quad)) / thicknessOf(quad);
   return clamp(STEP * Math.round(natural / STEP), MIN_COLUMNS, MAX_COLUMNS);
+};
+
+/** The quads in batches that one run of the cutter takes. */
+export const batchesOf = quads => {
+  const batches = [];
+  let room = 0;
+  for (const quad of quads) {
+    room -= columnsFor(quad);
+    if (room < 0) {
+      batches.push([]);
+      room = BATCH_COLUMNS - columnsFor(quad);
+    }
+    batches[batches.length - 1].push(quad);
+  }
+  return batches;
 };
 
 /** The whole pixels of the frame that cover a box, at least one: [top, left, bottom, right]. */
