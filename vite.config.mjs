@@ -38,6 +38,8 @@ export default defineConfig({
   resolve: {alias},
   plugins: [
     rnw(),
+    // rnw defines `global` as `window`, which the recogniser's worker lacks.
+    {name: 'global', config: () => ({define: {global: 'globalThis'}})},
     worklets,
     viteStaticCopy({
       targets: [{src: ['../models', '../generated/packs'], dest: '.'}],
