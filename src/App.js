@@ -3,7 +3,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {Toasts} from 'common/Toasts/Toasts';
-import {StorageGate} from 'components';
+import {FaultGuard, StorageGate} from 'components';
 import {ServicesContext} from 'hooks/useServices';
 import {AppNavigator} from 'navigation/AppNavigator';
 
@@ -15,7 +15,9 @@ export const App = ({store, services}) => (
       <ServicesContext value={services}>
         <Provider store={store}>
           <StorageGate>
-            <AppNavigator />
+            <FaultGuard>
+              <AppNavigator />
+            </FaultGuard>
           </StorageGate>
           <Toasts />
         </Provider>

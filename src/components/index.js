@@ -13,3 +13,4 @@ export {Credits} from './Credits/Credits';
 export {Settings} from './Settings/Settings';
 export {AddPair} from './Watchlist/AddPair';
 export {Watchlist} from './Watchlist/Watchlist';
+export {FaultGuard} from './FaultGuard/FaultGuard';

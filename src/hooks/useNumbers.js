@@ -1,4 +1,5 @@
 import {useMemo} from 'react';
+import {currencyInfo} from 'engine/money/currencies';
 import {
   formatMoney,
   formatNumber,
@@ -6,6 +7,7 @@ import {
   formatRate,
 } from 'engine/money/format';
 import {parseTypedNumber, toTypedNumber} from 'engine/money/typedNumber';
+import strings from 'localization';
 import {useServices} from './useServices';
 
 /** The money engine's formatting and parsing, with the device's separators. */
@@ -14,6 +16,17 @@ export const useNumbers = () => {
   return useMemo(
     () => ({
       money: (amount, code) => formatMoney(amount, code, separators),
+      // Something that rounds to nothing is still not free.
+      converted: (amount, code, original) =>
+        amount === 0 && original > 0
+          ? strings.price.lessThan(
+              formatMoney(
+                Number(`1e-${currencyInfo(code).digits}`),
+                code,
+                separators,
+              ),
+            )
+          : formatMoney(amount, code, separators),
       price: (amount, code) => formatPrice(amount, code, separators),
       rate: rate => formatRate(rate, separators),
       number: (value, minDecimals) =>

@@ -17,7 +17,7 @@ export const usePriceText = to => {
       const converted =
         item.converted === null
           ? null
-          : marked(numbers.money(item.converted, to));
+          : marked(numbers.converted(item.converted, to, item.amount));
       const qualifier = item.qualifiers
         .map(entry => text.qualifier[entry.kind](entry))
         .join(', ');

@@ -1,8 +1,11 @@
-import {call, spawn} from 'redux-saga/effects';
+import {call, put, spawn} from 'redux-saga/effects';
+import strings from 'localization';
 import backgroundSaga from './alerts/backgroundSaga';
 import noticesSaga from './alerts/noticesSaga';
 import alertsSaga from './alerts/saga';
 import foregroundSaga from './app/saga';
+import {toastShown} from './app/slice';
+import {attempt} from './effects';
 import historySaga from './history/saga';
 import packsSaga from './packs/saga';
 import scanSaga from './scan/saga';
@@ -28,10 +31,23 @@ const sagas = [
   foregroundSaga,
 ];
 
+// Bounded, since a flow that fails as it starts would otherwise spin.
+const MAX_RUNS = 5;
+
+/** A fault ends a saga and all its watchers, which would leave their buttons dead. */
+function* keepRunning(saga) {
+  for (let run = 0; run < MAX_RUNS; run++) {
+    if (!(yield call(attempt, saga)).error) {
+      return;
+    }
+    yield put(toastShown({type: 'error', text: strings.fault.inFlow}));
+  }
+}
+
 export default function* rootSaga() {
   yield call(loadStorage);
   for (const saga of sagas) {
     // Spawned, so that a fault in one flow does not stop the others.
-    yield spawn(saga);
+    yield spawn(keepRunning, saga);
   }
 }

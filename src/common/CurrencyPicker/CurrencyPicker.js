@@ -18,15 +18,22 @@ export const CurrencySheet = ({title, selected, onPick, onClose}) => (
   </Sheet>
 );
 
+export const ChosenCurrency = ({code, ...props}) => (
+  <Row
+    start={<CurrencyMark code={code} />}
+    detail={strings.currency.named(currencyInfo(code).name, code)}
+    {...props}
+  />
+);
+
 /** A row that shows a currency and opens the list to change it. */
 export const CurrencyRow = ({title, value, onChange}) => {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Row
-        start={<CurrencyMark code={value} />}
+      <ChosenCurrency
         title={title}
-        detail={strings.currency.named(currencyInfo(value).name, value)}
+        code={value}
         onPress={() => setOpen(true)}
       />
       {open && (

@@ -47,6 +47,8 @@ export const Field = ({label, error, hint, large, start, end, ...props}) => {
         <TextInput
           aria-label={label}
           autoCorrect={false}
+          // The iOS number pad has no key that closes it unless one is named.
+          enterKeyHint="done"
           placeholderTextColor={colors.muted}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}

@@ -6,7 +6,8 @@ import strings from 'localization';
 import {space} from 'theme';
 import {AmountField} from '../AmountField/AmountField';
 import {Button} from '../Button/Button';
-import {CurrencyRow} from '../CurrencyPicker/CurrencyPicker';
+import {CurrencyList} from '../CurrencyPicker/CurrencyList';
+import {ChosenCurrency} from '../CurrencyPicker/CurrencyPicker';
 import {Sheet} from '../Sheet/Sheet';
 import {Caption} from '../Text/Text';
 
@@ -24,12 +25,33 @@ export const PriceEditor = ({item, onChange, onClose}) => {
     ),
   );
   const [currency, setCurrency] = useState(item.currency);
+  const [choosing, setChoosing] = useState(false);
   const {value: amount, error} = numbers.parse(typed);
   const finish = change => {
     onChange(change);
     onClose();
   };
-  const submit = () => !error && finish({amount, currency});
+  // Done on a doubtful price confirms it. On any other it changes nothing.
+  const untouched =
+    amount === item.amount &&
+    currency === item.currency &&
+    !item.guess &&
+    !item.incomplete;
+  const submit = () =>
+    untouched ? onClose() : !error && finish({amount, currency});
+  if (choosing) {
+    return (
+      <Sheet tall title={text.currency} onClose={() => setChoosing(false)}>
+        <CurrencyList
+          selected={currency}
+          onPick={code => {
+            setCurrency(code);
+            setChoosing(false);
+          }}
+        />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={text.edit} onClose={onClose}>
       <Caption>
@@ -45,10 +67,10 @@ export const PriceEditor = ({item, onChange, onClose}) => {
         onSubmitEditing={submit}
       />
       <View style={styles.row}>
-        <CurrencyRow
+        <ChosenCurrency
           title={text.currency}
-          value={currency}
-          onChange={setCurrency}
+          code={currency}
+          onPress={() => setChoosing(true)}
         />
       </View>
       <Button

@@ -6,7 +6,7 @@ import {pairStamp} from 'engine/rates/snapshot';
 import {useNow} from 'hooks/useNow';
 import strings from 'localization';
 import {selectSnapshot} from 'store/rates/selectors';
-import {overlay, radius, size, space, useColors} from 'theme';
+import {radius, size, space, useColors} from 'theme';
 import {Icon} from '../Icon/Icon';
 import {Text} from '../Text/Text';
 import {Touchable} from '../Touchable/Touchable';
@@ -27,19 +27,8 @@ const styles = StyleSheet.create({
   text: {flexShrink: 1},
 });
 
-const inkAndGround = (colors, stale, overCamera) => {
-  if (overCamera) {
-    return stale
-      ? [overlay.onGuess, overlay.guess]
-      : [overlay.text, overlay.glass];
-  }
-  return stale
-    ? [colors.warning, colors.warningTint]
-    : [colors.muted, colors.sunken];
-};
-
 /** The age of a pair's rates, which opens their date and source. Nothing while it has none. */
-export const RatesAge = ({pair, overCamera}) => {
+export const RatesAge = ({pair}) => {
   const colors = useColors();
   const now = useNow();
   const [open, setOpen] = useState(false);
@@ -51,7 +40,9 @@ export const RatesAge = ({pair, overCamera}) => {
   const age = ageOf(stamp.fetchedAt, now);
   const stale = isStale(age);
   const badge = snapshot.source === 'sample' ? text.sample : text.age(age);
-  const [color, backgroundColor] = inkAndGround(colors, stale, overCamera);
+  const [color, backgroundColor] = stale
+    ? [colors.warning, colors.warningTint]
+    : [colors.muted, colors.sunken];
   return (
     <>
       <Touchable

@@ -39,7 +39,8 @@ export const SwitchRow = ({value, onChange, ...props}) => {
       {...props}
       end={
         <Switch
-          aria-label={props.title}
+          // A phone's Switch ignores aria-label.
+          accessibilityLabel={props.title}
           value={value}
           onValueChange={onChange}
           trackColor={{false: colors.outline, true: colors.accent}}

@@ -25,7 +25,10 @@ export const Picture = ({scan, uri, items, lines, onEdit}) => {
   const region = useMemo(
     () =>
       regionAround(
-        [...scan.items, ...scan.lines].map(entry => entry.box),
+        // Words that could not be read have no box here, and must not be cropped away.
+        scan.unreadable
+          ? []
+          : [...scan.items, ...scan.lines].map(entry => entry.box),
         scan,
       ),
     [scan],

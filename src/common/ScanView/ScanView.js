@@ -8,6 +8,7 @@ import {usePriceText} from 'hooks/usePriceText';
 import {useTranslations} from 'hooks/useTranslations';
 import strings from 'localization';
 import {textsOf} from 'store/scan/selectors';
+import {Banner} from '../Banner/Banner';
 import {Caption, Heading} from '../Text/Text';
 import {TranslationNotice} from '../Translation/TranslationNotice';
 import {ItemEntry, Names} from './Entries';
@@ -42,7 +43,15 @@ const useTranslated = scan => {
 };
 
 /** A scan's picture, prices and other text. With `onEdit` and `onCorrect` it can be corrected. */
-export const ScanView = ({scan, uri, onEdit, onCorrect, action, children}) => {
+export const ScanView = ({
+  scan,
+  uri,
+  reading,
+  onEdit,
+  onCorrect,
+  action,
+  children,
+}) => {
   const styles = useStyles();
   const numbers = useNumbers();
   const wordsOf = usePriceText(scan.targetCurrency);
@@ -57,7 +66,7 @@ export const ScanView = ({scan, uri, onEdit, onCorrect, action, children}) => {
   const sections = [
     {
       key: 'items',
-      title: text.prices(items.length),
+      title: reading ? text.pricesToCome : text.prices(items.length),
       note: rate,
       action,
       data: items,
@@ -86,6 +95,13 @@ export const ScanView = ({scan, uri, onEdit, onCorrect, action, children}) => {
             onEdit={onEdit}
           />
           {children}
+          {scan.unreadable && (
+            <Banner
+              tone="muted"
+              icon="text-recognition"
+              text={text.unreadable}
+            />
+          )}
           {!any && <TranslationNotice translations={translations} />}
         </View>
       }

@@ -1,4 +1,6 @@
+import {useIsFocused} from '@react-navigation/native';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -11,10 +13,20 @@ import {IconButton} from '../Button/Button';
 import {Heading} from '../Text/Text';
 import {useStyles} from './styles';
 
-/** A bottom sheet, shown while it is mounted. A `tall` one holds a list that scrolls itself. */
+/**
+ * A bottom sheet, shown while it is mounted. A `tall` one holds a list that scrolls itself.
+ * For a further step change its content: iOS cannot close two stacked sheets at once.
+ */
 export const Sheet = ({title, onClose, tall, children}) => {
   const styles = useStyles();
-  const {bottom} = useSafeAreaInsets();
+  const {top, bottom} = useSafeAreaInsets();
+  // It would lie over the screen that a notification or a widget opens.
+  if (!useIsFocused()) {
+    return null;
+  }
+  // The tap that puts the keyboard away must not lose what was typed.
+  const onOutside = () =>
+    Keyboard.isVisible() ? Keyboard.dismiss() : onClose();
   return (
     <Modal
       transparent
@@ -23,11 +35,14 @@ export const Sheet = ({title, onClose, tall, children}) => {
       animationType="fade"
       aria-label={title}
       onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.frame, {paddingTop: top}]}>
         <Pressable
+          testID="scrim"
           accessible={false}
           tabIndex={-1}
-          onPress={onClose}
+          onPress={onOutside}
           style={styles.scrim}
         />
         <View

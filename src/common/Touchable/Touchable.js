@@ -14,7 +14,8 @@ export const Touchable = ({style, disabled, label, ...props}) => (
     style={({pressed}) => [
       style,
       pressed && styles.pressed,
-      disabled && styles.disabled,
+      // A busy button says what is going on, and must stay readable.
+      disabled && !props['aria-busy'] && styles.disabled,
     ]}
     {...props}
   />

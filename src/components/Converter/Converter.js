@@ -59,7 +59,9 @@ export const Converter = () => {
         <View style={styles.result}>
           <Caption>{text.resultIn(currencyInfo(to).name)}</Caption>
           <Result
-            text={converted === null ? '—' : numbers.money(converted, to)}
+            text={
+              converted === null ? '—' : numbers.converted(converted, to, value)
+            }
           />
           {rate !== null && (
             <Caption>{text.rate(pair, numbers.rate(rate))}</Caption>

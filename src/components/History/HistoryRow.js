@@ -19,6 +19,7 @@ const Summary = ({scan, onPress}) => {
   const wordsOf = usePriceText(scan.targetCurrency);
   const translateOn = useSelector(state => state.settings.translateOn);
   const [first] = scan.items;
+  const words = first && wordsOf(first);
   const name = (translateOn && first?.translatedText) || first?.label;
   return (
     <Touchable testID="saved-scan" onPress={onPress} style={styles.open}>
@@ -27,8 +28,12 @@ const Summary = ({scan, onPress}) => {
       </View>
       <View style={styles.texts}>
         <Text variant="label">
-          {text.summary(scan.items.length, first && wordsOf(first).both)}
+          {text.summary(
+            scan.items.length,
+            words && [words.both, words.qualifier].filter(Boolean).join(' '),
+          )}
         </Text>
+        {words?.doubt && <Caption tone="warning">{words.doubt}</Caption>}
         {name ? <Caption numberOfLines={1}>{name}</Caption> : null}
         <Caption>{historyTime(scan.createdAt)}</Caption>
       </View>

@@ -50,6 +50,7 @@ const OpenScan = ({draft, navigation}) => {
     ({data}) => setLeaving(data.action),
   );
   const chooseSource = code =>
+    code !== draft.pair.from &&
     dispatch(scanPairChosen(withSide(draft.pair, 'from', code)));
   const correct = (item, change) => dispatch(itemCorrected({item, change}));
 
@@ -63,6 +64,7 @@ const OpenScan = ({draft, navigation}) => {
       <ScanView
         scan={scan}
         uri={draft.picture.uri}
+        reading={draft.status === 'reading'}
         onEdit={setEditing}
         onCorrect={correct}
         action={

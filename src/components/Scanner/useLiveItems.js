@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {corrected} from 'engine/scan/corrections';
 import {withConversions} from 'engine/scan/pricedItems';
@@ -11,6 +11,9 @@ const readingOf = chip => `${chip.id} ${chip.amount} ${chip.currency}`;
 export const useLiveItems = (chips, to) => {
   const rates = useSelector(selectRateTable);
   const [corrections, setCorrections] = useState({});
+  // Chips are numbered afresh each time the camera starts.
+  const stopped = !chips;
+  useEffect(() => setCorrections({}), [stopped]);
   const items = useMemo(() => {
     const shown = (chips ?? []).map(chip => {
       const reading = readingOf(chip);

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from 'common/Button/Button';
-import {ConfirmDialog} from 'common/ConfirmDialog/ConfirmDialog';
+import {Confirmation} from 'common/ConfirmDialog/ConfirmDialog';
 import {RateChart} from 'common/RateChart/RateChart';
 import {RateNow} from 'common/RateNow/RateNow';
 import {Sheet} from 'common/Sheet/Sheet';
@@ -63,6 +63,19 @@ export const PairSheet = ({pair, onClose}) => {
     dispatch(toastShown({type: 'success', text: toast}));
     onClose();
   };
+  if (confirming) {
+    const cancel = () => setConfirming(false);
+    return (
+      <Sheet title={text.deleteTitle(pair)} onClose={cancel}>
+        <Confirmation
+          text={text.deleteText(alerts.length)}
+          confirm={strings.common.delete}
+          onConfirm={() => finish(pairDeleted(pair.id), text.deleted(pair))}
+          onCancel={cancel}
+        />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={strings.currency.pair(pair)} onClose={onClose}>
       <View>
@@ -88,15 +101,6 @@ export const PairSheet = ({pair, onClose}) => {
         title={text.delete}
         onPress={() => setConfirming(true)}
       />
-      {confirming && (
-        <ConfirmDialog
-          title={text.deleteTitle(pair)}
-          text={text.deleteText(alerts.length)}
-          confirm={strings.common.delete}
-          onConfirm={() => finish(pairDeleted(pair.id), text.deleted(pair))}
-          onCancel={() => setConfirming(false)}
-        />
-      )}
     </Sheet>
   );
 };

@@ -55,3 +55,9 @@ export const storage = {
   setAside:
     'Some damaged data could not be read and was set aside. The rest is intact.',
 };
+
+export const fault = {
+  inFlow: 'Something went wrong. Try again.',
+  title: 'Something went wrong',
+  text: 'This screen could not be shown. What you saved is untouched.',
+};

@@ -1,5 +1,5 @@
 import {alertEditor, alerts} from './alerts';
-import {common, currency, storage, tabs, typedNumber} from './common';
+import {common, currency, fault, storage, tabs, typedNumber} from './common';
 import {converter, pairPicker} from './converter';
 import {history} from './history';
 import {price, scanner, scanResult} from './scan';
@@ -29,6 +29,7 @@ export default {
   pairPicker,
   common,
   currency,
+  fault,
   storage,
   tabs,
   typedNumber,

@@ -53,7 +53,8 @@ export const price = {
   spoken: (original, converted) =>
     converted ? `${original} is ${converted}` : original,
   qualifier: {
-    per: ({unit}) => `/${unit}`,
+    // U+FFFD stands for a glyph that the camera cannot read.
+    per: ({unit}) => (unit.includes('\ufffd') ? 'per unit' : `/${unit}`),
     for: ({count}) => `for ${count}`,
     beforeTax: () => 'before tax',
     withTax: () => 'with tax',
@@ -67,6 +68,7 @@ export const price = {
     cents: 'Cents assumed',
     incomplete: 'Small digits not included',
   },
+  lessThan: amount => `<${amount}`,
   edited: 'Edited',
   useInstead: amount => `Use ${amount}`,
   noRate: 'No rate',
@@ -89,6 +91,7 @@ export const scanResult = {
   enlarge: 'Enlarge the picture',
   shrink: 'Shrink the picture',
   prices: count => counted(count, 'price'),
+  pricesToCome: 'Prices',
   otherText: 'Other text',
   changeSource: 'Change source currency',
   rateOn: (rate, day) => `${rate} on ${day}`,
@@ -96,6 +99,8 @@ export const scanResult = {
   saved: 'Saved to History',
   noPrices:
     'No prices found. Move closer, hold the phone straight and avoid glare.',
+  unreadable:
+    'This page’s script cannot be read here, so its words are not listed or translated.',
   backToScanner: 'Back to Scanner',
   discardTitle: 'Leave without saving?',
   discardText: 'Your corrections to this scan will be lost.',

@@ -69,7 +69,7 @@ export function* storeScan(openScan, pictureUri) {
     yield call(() => storage.scans.setMany({[key]: JSON.stringify(scan)}));
     yield put(scanSaved(scan));
   } catch {
-    yield put(scanSaveFailed());
+    yield put(scanSaveFailed(openScan.id));
     yield put(toastShown({type: 'error', text: text.saveFailed}));
     if (!earlier) {
       yield call(attempt, photos.removeThumbnail, thumbnailPath(openScan.id));
@@ -81,7 +81,7 @@ function* listScans() {
   const {storage} = yield getContext('services');
   try {
     const keys = yield call(() => storage.scans.getAllKeys());
-    yield put(historyListed(keys.sort().reverse()));
+    yield put(historyListed(keys));
   } catch {
     yield put(historyFailed());
   }

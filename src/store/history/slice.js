@@ -1,9 +1,13 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, original} from '@reduxjs/toolkit';
 
 /** Sorts by time, so that the list needs only the keys. */
 export const keyOf = scan => `${scan.createdAt}/${scan.id}`;
 
 export const idOf = key => key.split('/')[1];
+
+// A save and a listing may end in either order.
+const newestFirst = (known, more) =>
+  [...new Set([...known, ...more])].sort().reverse();
 
 const slice = createSlice({
   name: 'history',
@@ -21,7 +25,7 @@ const slice = createSlice({
     historyListed: (state, {payload: keys}) => ({
       ...state,
       status: 'ready',
-      keys,
+      keys: newestFirst(original(state).keys, keys),
     }),
     historyFailed: state => {
       state.status = 'failed';
@@ -32,11 +36,10 @@ const slice = createSlice({
     },
     scanSaved: (state, {payload: scan}) => {
       const key = keyOf(scan);
-      if (!state.scans[key]) {
-        state.keys.unshift(key);
-      }
+      state.keys = newestFirst(original(state).keys, [key]);
       state.scans[key] = scan;
     },
+    // Carries the scan's id.
     scanSaveFailed: () => {},
     scanDeleteRequested: () => {},
     scanDeleted: (state, {payload: key}) => {

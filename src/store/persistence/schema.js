@@ -115,6 +115,14 @@ const box = v.object({
   height: amount,
 });
 
+const qualifier = v.variant('kind', [
+  v.object({kind: v.literal('per'), unit: v.string()}),
+  v.object({kind: v.literal('for'), count}),
+  v.object({
+    kind: v.picklist(['beforeTax', 'withTax', 'discount', 'from', 'upTo']),
+  }),
+]);
+
 const scanItem = v.object({
   originalText: v.string(),
   label: v.nullable(v.string()),
@@ -123,7 +131,7 @@ const scanItem = v.object({
   currency: code,
   converted: v.nullable(amount),
   rate: v.nullable(rate),
-  qualifiers: v.array(v.looseObject({kind: v.string()})),
+  qualifiers: v.array(qualifier),
   box,
   edited: v.boolean(),
   incomplete: v.boolean(),
@@ -144,6 +152,7 @@ export const SCAN = v.object({
   imageThumbPath: v.nullable(v.string()),
   width: count,
   height: count,
+  unreadable: flag,
   items: v.array(scanItem),
   lines: v.array(
     v.object({

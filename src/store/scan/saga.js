@@ -9,10 +9,12 @@ import {
   select,
   spawn,
   take,
+  takeEvery,
   takeLeading,
 } from 'redux-saga/effects';
 import strings from 'localization';
 import {toastShown} from '../app/slice';
+import {attempt} from '../effects';
 import {storeScan} from '../history/saga';
 import {newId} from '../newId';
 import {selectIsPremium} from '../premium/selectors';
@@ -112,18 +114,35 @@ const createSession = (photos, uri) => {
   };
 };
 
-function* discardUnlessBought(uri) {
+function* discard(uri) {
   const {photos} = yield getContext('services');
+  yield call(attempt, photos.discard, uri);
+}
+
+function* discardUnlessBought(uri) {
   yield take(paywallClosed.match);
   if (!(yield select(selectIsPremium))) {
-    createSession(photos, uri).end();
+    yield call(discard, uri);
   }
+}
+
+/** Saves after the `previous` save, so that an older version never lands last. */
+function* saveInTurn(previous) {
+  const scan = yield select(selectOpenScan);
+  const {picture} = yield select(selectDraft);
+  yield join(previous);
+  yield call(storeScan, scan, picture.uri);
 }
 
 /** One scan, from the picture to the closing of its screen. */
 function* runScan(action) {
   const {photos} = yield getContext('services');
   const uri = action.payload;
+  // A double tap is one scan.
+  if (yield select(selectDraft)) {
+    yield call(discard, uri);
+    return;
+  }
   if (!(yield call(isWithinLimit, action))) {
     yield spawn(discardUnlessBought, uri);
     return;
@@ -138,10 +157,7 @@ function* runScan(action) {
   while (
     saveRequested.match(yield take([saveRequested.match, scanClosed.match]))
   ) {
-    const {picture} = yield select(selectDraft);
-    saves.push(
-      yield fork(storeScan, yield select(selectOpenScan), picture.uri),
-    );
+    saves.push(yield fork(saveInTurn, [...saves]));
   }
   yield cancel(reader);
   yield join(saves);
@@ -163,7 +179,7 @@ function* importPhoto(action) {
 }
 
 export default function* scanSaga() {
-  // Leading, so that a double tap is one scan.
-  yield takeLeading(scanRequested.match, runScan);
+  // A closed scan may still be saving when the next one starts.
+  yield takeEvery(scanRequested.match, runScan);
   yield takeLeading(importRequested.match, importPhoto);
 }

@@ -1,23 +1,28 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {crossRate} from 'engine/money/convert';
 import {applyCorrections} from 'engine/scan/corrections';
+import {legiblePart} from 'engine/scan/legible';
 import {withConversions} from 'engine/scan/pricedItems';
 import {selectRateDate, selectRateTable} from '../rates/selectors';
 
 export const selectDraft = state => state.scan;
 
-const hasWords = line => /\p{L}{2}|\p{Script=Han}/u.test(line.text);
+const selectLegiblePage = createSelector(
+  state => state.scan?.page,
+  page => page && legiblePart(page),
+);
 
 /** The open scan in the shape of a saved one, at today's rates. */
 export const selectOpenScan = createSelector(
   selectDraft,
+  selectLegiblePage,
   selectRateTable,
   state => state.scan && selectRateDate(state, state.scan.pair),
-  (draft, rates, rateDate) => {
+  (draft, page, rates, rateDate) => {
     if (!draft) {
       return null;
     }
-    const {id, createdAt, pair, page, picture, status} = draft;
+    const {id, createdAt, pair, picture, status} = draft;
     const items =
       status === 'reading'
         ? []
@@ -39,13 +44,12 @@ export const selectOpenScan = createSelector(
         ...item,
         originalText: [item.label, item.priceText].filter(Boolean).join(' '),
       })),
-      lines: page.lines
-        .map((line, index) => ({
-          text: line.text,
-          box: line.box,
-          inItem: usedLines.has(index),
-        }))
-        .filter(hasWords),
+      lines: page.lines.map(({text, box, index}) => ({
+        text,
+        box,
+        inItem: usedLines.has(index),
+      })),
+      unreadable: page.unreadable,
     };
   },
 );

@@ -38,11 +38,11 @@ const slice = createSlice({
       page: payload,
     }),
     pageRead: (draft, {payload}) => ({...draft, status: 'done', page: payload}),
-    scanFailed: (draft, {payload}) => ({
-      ...draft,
-      status: 'failed',
-      error: payload,
-    }),
+    // Prices that are on screen stay there when only their names could not be read.
+    scanFailed: (draft, {payload}) =>
+      draft.status === 'priced'
+        ? {...draft, status: 'done'}
+        : {...draft, status: 'failed', error: payload},
     // Carries the pair to read the same picture with.
     scanPairChosen: (draft, {payload}) => {
       Object.assign(draft, {pair: payload, status: 'reading', page: NO_PAGE});
@@ -68,7 +68,11 @@ const slice = createSlice({
           draft.save = 'saved';
         }
       })
-      .addCase(scanSaveFailed, draft => draft && {...draft, save: 'unsaved'}),
+      .addCase(scanSaveFailed, (draft, {payload: id}) => {
+        if (draft?.id === id) {
+          unsaved(draft);
+        }
+      }),
 });
 
 export const {

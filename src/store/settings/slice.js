@@ -15,7 +15,9 @@ const setDefaults = (state, side, code) => {
   const {from, to} = withSide(defaults, side, code);
   state.defaultSourceCurrency = from;
   state.homeCurrency = to;
-  state.activePair = withSide(state.activePair, side, code);
+  // Also while the pair is swapped, a new country's prices must come out in the home currency.
+  state.activePair =
+    side === 'from' ? {from, to} : withSide(state.activePair, side, code);
 };
 
 const slice = createSlice({

@@ -37,3 +37,10 @@ test('shows no amount for text that is not a number', async () => {
   );
   expect(result()).toHaveTextContent('—');
 });
+
+test('an amount that rounds to nothing is not shown as zero', async () => {
+  await open();
+  expect(result()).toHaveTextContent('€0.00');
+  type('0.1');
+  expect(result()).toHaveTextContent('<€0.01');
+});

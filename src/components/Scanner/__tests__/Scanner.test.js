@@ -1,7 +1,9 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Keyboard, Modal} from 'react-native';
 import {createLocalCamera} from 'services/camera/local';
 import {createLocalRecognizer} from 'services/recognizer/local';
 import {createLocalTranslator} from 'services/translator/local';
+import {limitReached} from 'store/premium/slice';
 import {settingsRecord} from 'testing/records';
 import {press, renderApp} from 'testing/renderApp';
 import {settle} from 'testing/startApp';
@@ -75,6 +77,25 @@ describe('the camera', () => {
   });
 });
 
+test('a live correction is not put on another tag after the camera restarts', async () => {
+  const {services} = await renderApp();
+  const layOut = (view, height) =>
+    fireEvent(view, 'layout', {nativeEvent: {layout: {width: 360, height}}});
+  layOut(screen.getByTestId('viewfinder'), 640);
+  layOut(screen.getByLabelText('Swap currencies'), 0);
+  layOut(screen.getByLabelText(SHUTTER), 0);
+  const chip = () => screen.getByTestId('price-chip');
+  fireEvent.press(chip());
+  fireEvent.changeText(screen.getByLabelText('Amount'), '38');
+  await press('Done');
+  expect(chip()).toHaveTextContent('฿38 → €1.00');
+  for (const foreground of [false, true]) {
+    act(() => services.device.setForeground(foreground));
+    await act(settle);
+  }
+  expect(chip()).toHaveTextContent('฿380 → €10.00');
+});
+
 describe('the result', () => {
   test('an amount is corrected to 0 or more, and is not dropped without a question', async () => {
     await freeze('Silk scarf ฿380');
@@ -88,6 +109,61 @@ describe('the result', () => {
     expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
     await press('Leave');
     expect(screen.getByText('9 scans left')).toBeOnTheScreen();
+  });
+
+  test('the editor is one sheet, keeps typed text and gives the number pad a Done key', async () => {
+    await freeze('Silk scarf ฿380');
+    fireEvent.press(items()[0]);
+    const amount = () => screen.getByLabelText('Amount');
+    expect(amount()).toHaveProp('enterKeyHint', 'done');
+    fireEvent.changeText(amount(), '11.70');
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+    fireEvent.press(screen.getByTestId('scrim'));
+    await press(/^Currency/);
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+    await press('US Dollar (USD)');
+    await press('Done');
+    expect(items()[0]).toHaveTextContent(/€10.00\$11.70/);
+  });
+
+  test('a sheet gives way to a screen that opens over it', async () => {
+    const {store} = await freeze('฿380');
+    fireEvent.press(items()[0]);
+    fireEvent.changeText(screen.getByLabelText('Amount'), '38');
+    act(() => store.dispatch(limitReached({limit: 'alerts'})));
+    await act(settle);
+    expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
+    await press('Back');
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('38');
+  });
+
+  test('steps that change nothing leave a saved scan saved', async () => {
+    await freeze('฿380');
+    await press('Save to History');
+    fireEvent.press(items()[0]);
+    await press('Done');
+    await press('Change source currency');
+    await press(/^Thai Baht/);
+    expect(screen.getByText('Saved to History')).toBeOnTheScreen();
+  });
+
+  test('no count is shown while the prices are being read', async () => {
+    const recognizer = createLocalRecognizer();
+    recognizer.readPhoto = () => new Promise(() => {});
+    await freeze('', {}, {recognizer});
+    expect(screen.getByRole('heading', {name: 'Prices'})).toBeOnTheScreen();
+  });
+
+  test('a tiny amount is not shown as free, and an unread unit not as garbage', async () => {
+    await freeze('₫100\n₫50.000/\ufffd\ufffd', {from: 'VND'});
+    expect(items()[0]).toHaveTextContent(/<€0.01/);
+    expect(items()[1]).toHaveTextContent(/^₫50,000 per unit/);
+  });
+
+  test('a page in the home currency is not offered a swap away from it', async () => {
+    await freeze('Soup 5,50 €\nSalad 7,00 €\nSteak 19,00 €');
+    expect(items()[0]).toHaveTextContent(/€5.50/);
+    expect(screen.queryByText('Use EUR')).not.toBeOnTheScreen();
   });
 
   test('a guess says so, and one tap corrects it', async () => {

@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {Modal} from 'react-native';
 import {createLocalRates} from 'services/rates/local';
 import {storedRecord} from 'testing/alertApp';
 import {pairRecords} from 'testing/records';
@@ -63,6 +64,8 @@ test('a pair beyond a lapsed plan can only be looked at or deleted', async () =>
   expect(screen.queryByText('Make active')).not.toBeOnTheScreen();
   await press('Delete pair');
   expect(screen.getByText('It has no alerts.')).toBeOnTheScreen();
+  // iOS would leave the lower of two sheets on screen when both close.
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
   await press('Delete');
   expect(order()).toHaveLength(3);
 });

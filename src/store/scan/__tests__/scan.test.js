@@ -6,6 +6,7 @@ import {
 } from 'store/history/slice';
 import {paywallClosed} from 'store/premium/slice';
 import {selectScansLeft} from 'store/usage/slice';
+import {pairSwapped, sourceCurrencyChosen} from 'store/settings/slice';
 import {settingsRecord} from 'testing/records';
 import {settle, startApp} from 'testing/startApp';
 import {selectOpenScan} from '../selectors';
@@ -60,6 +61,14 @@ describe('the daily limit', () => {
     await app.send(scanRequested('a'), scanRequested('b'));
     await app.send(scanPairChosen({from: 'JPY', to: 'EUR'}));
     expect(app.left()).toBe(9);
+  });
+
+  test('the picture of a second tap is deleted', async () => {
+    const app = await start('฿380');
+    const uris = [await app.photos.pick(), await app.photos.pick()];
+    await app.send(...uris.map(scanRequested));
+    await app.send(scanClosed());
+    expect([...app.photos.temporary]).toEqual([]);
   });
 
   test.each([
@@ -123,6 +132,32 @@ test('corrections outlive a change of source currency', async () => {
   expect(app.state().settings.activePair.from).toBe('TWD');
 });
 
+test('prices stay when only their names could not be read', async () => {
+  const app = await start('฿380');
+  const {readPhoto} = app.recognizer;
+  app.recognizer.readPhoto = (...args) => readPhoto(...args).then(fail);
+  await app.send(importRequested());
+  expect(app.state().scan).toMatchObject({status: 'done', error: null});
+  expect(app.items()).toMatchObject([{converted: 10}]);
+});
+
+test('a fault in the flow is shown, and the next scan works', async () => {
+  const app = await start('฿380');
+  await app.send(importRequested());
+  // Converting this throws.
+  await app.send(itemCorrected({item: app.items()[0], change: {amount: NaN}}));
+  await app.send(saveRequested());
+  expect(app.state().app.toast.text).toMatch(/Something went wrong/);
+  await app.send(scanClosed(), importRequested());
+  expect(app.items()).toMatchObject([{converted: 10}]);
+});
+
+test('a new travel currency converts to the home currency, also after a swap', async () => {
+  const app = await start('¥185');
+  await app.send(pairSwapped(), sourceCurrencyChosen('JPY'), importRequested());
+  expect(app.items()).toMatchObject([{currency: 'JPY', converted: 1}]);
+});
+
 describe('History', () => {
   const scanned = async () => {
     const app = await start('ねぎま 185円', {
@@ -172,6 +207,54 @@ describe('History', () => {
     expect(app.saved()).toMatchObject([
       {items: [{amount: 0, converted: 0, edited: true}]},
     ]);
+    expect(app.state().history.keys).toHaveLength(1);
+  });
+
+  const holdNextWrite = app => {
+    const {scans} = app.storage;
+    const held = {};
+    scans.beforeWrite = () => {
+      scans.beforeWrite = () => {};
+      return new Promise((resolve, reject) =>
+        Object.assign(held, {resolve, reject}),
+      );
+    };
+    return held;
+  };
+
+  test('a slow save does not overwrite the correction saved after it', async () => {
+    const app = await scanned();
+    const write = holdNextWrite(app);
+    await app.send(saveRequested());
+    await app.send(
+      itemCorrected({item: app.items()[0], change: {amount: 370}}),
+      saveRequested(),
+    );
+    write.resolve();
+    await settle();
+    expect(app.saved()).toMatchObject([{items: [{amount: 370}]}]);
+  });
+
+  test('the next scan starts during a slow save, and does not take its failure', async () => {
+    const app = await scanned();
+    const write = holdNextWrite(app);
+    await app.send(saveRequested(), scanClosed());
+    await app.send(importRequested());
+    await app.send(saveRequested());
+    write.reject(new Error('disk full'));
+    await settle();
+    expect(app.state().scan.save).toBe('saved');
+    expect(app.saved()).toHaveLength(1);
+  });
+
+  test('a scan saved during a slow listing is listed once', async () => {
+    const app = await scanned();
+    let list;
+    app.storage.scans.getAllKeys = () =>
+      new Promise(resolve => (list = resolve));
+    await app.send(historyRequested(), saveRequested());
+    list([]);
+    await settle();
     expect(app.state().history.keys).toHaveLength(1);
   });
 
