@@ -308,6 +308,15 @@ describe("the page's currency", () => {
     });
   });
 
+  test('is that of a signed total which the unsigned prices add up to', () => {
+    const receipt = total =>
+      read(`Rösti 21.50\nSalat 8.00\nKaffee 4.20\nTotal ${total}`, 'USD');
+    expect(receipt('CHF 33.70').items.map(({currency}) => currency)).toEqual(
+      Array(4).fill('CHF'),
+    );
+    expect(receipt('EUR 29.10').pageCurrency).toBeNull();
+  });
+
   test.each([
     ['its own', 'Soup ฿90\nRice ฿20'],
     ['no', 'Soup 90\nRice 20'],
