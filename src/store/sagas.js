@@ -1,4 +1,4 @@
-import {call, put, spawn} from 'redux-saga/effects';
+import {call, fork, put, spawn} from 'redux-saga/effects';
 import strings from 'localization';
 import backgroundSaga from './alerts/backgroundSaga';
 import noticesSaga from './alerts/noticesSaga';
@@ -37,7 +37,9 @@ const MAX_RUNS = 5;
 /** A fault ends a saga and all its watchers, which would leave their buttons dead. */
 function* keepRunning(saga) {
   for (let run = 0; run < MAX_RUNS; run++) {
-    if (!(yield call(attempt, saga)).error) {
+    // Spawned, so that redux-saga still reports the fault.
+    const task = yield spawn(saga);
+    if (!(yield call(attempt, task.toPromise)).error) {
       return;
     }
     yield put(toastShown({type: 'error', text: strings.fault.inFlow}));
@@ -47,7 +49,6 @@ function* keepRunning(saga) {
 export default function* rootSaga() {
   yield call(loadStorage);
   for (const saga of sagas) {
-    // Spawned, so that a fault in one flow does not stop the others.
-    yield spawn(keepRunning, saga);
+    yield fork(keepRunning, saga);
   }
 }

@@ -3,6 +3,7 @@ import {radius, size, space, themedStyles} from 'theme';
 export const useStyles = themedStyles(colors => ({
   button: {
     minHeight: size.button,
+    maxWidth: '100%',
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     borderRadius: radius.card,

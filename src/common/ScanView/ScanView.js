@@ -102,7 +102,10 @@ export const ScanView = ({
               text={text.unreadable}
             />
           )}
-          {!any && <TranslationNotice translations={translations} />}
+          {/* The few glyphs left of such a page do not tell its language. */}
+          {!any && !scan.unreadable && (
+            <TranslationNotice translations={translations} />
+          )}
         </View>
       }
       renderSectionHeader={({section}) => (

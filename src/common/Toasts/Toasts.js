@@ -28,12 +28,16 @@ const config = {
   ),
 };
 
+// Android can mount the screens anew over the same store, which still holds its last toast.
+const shown = new WeakSet();
+
 /** Shows each `toastShown` action. */
 export const Toasts = () => {
   const toast = useSelector(state => state.app.toast);
   const {top} = useSafeAreaInsets();
   useEffect(() => {
-    if (toast) {
+    if (toast && !shown.has(toast)) {
+      shown.add(toast);
       Toast.show({
         type: toast.type,
         text1: toast.text,

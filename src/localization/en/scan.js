@@ -100,7 +100,7 @@ export const scanResult = {
   noPrices:
     'No prices found. Move closer, hold the phone straight and avoid glare.',
   unreadable:
-    'This page’s script cannot be read here, so its words are not listed or translated.',
+    'Translation unavailable: the camera cannot read this script, only its prices.',
   backToScanner: 'Back to Scanner',
   discardTitle: 'Leave without saving?',
   discardText: 'Your corrections to this scan will be lost.',

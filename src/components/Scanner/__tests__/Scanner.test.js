@@ -160,6 +160,26 @@ describe('the result', () => {
     expect(items()[1]).toHaveTextContent(/^₫50,000 per unit/);
   });
 
+  test('a script without a model is named as the cause, and no pack is offered', async () => {
+    const recognizer = createLocalRecognizer({
+      text: '\ufffd\ufffd\nねぎま ₩8,000',
+    });
+    const {readPhoto} = recognizer;
+    recognizer.readPhoto = async (frame, options) => {
+      const page = await readPhoto(frame, options);
+      page.lines[0].unreadable = true;
+      return page;
+    };
+    const translator = createLocalTranslator({ready: []});
+    await freeze(
+      '',
+      {from: 'KRW', translateOn: true},
+      {recognizer, translator},
+    );
+    expect(screen.getByText(/cannot read this script/)).toBeOnTheScreen();
+    expect(screen.queryByText(/\ufffd|Download/)).not.toBeOnTheScreen();
+  });
+
   test('a page in the home currency is not offered a swap away from it', async () => {
     await freeze('Soup 5,50 €\nSalad 7,00 €\nSteak 19,00 €');
     expect(items()[0]).toHaveTextContent(/€5.50/);

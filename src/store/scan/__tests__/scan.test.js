@@ -144,9 +144,12 @@ test('prices stay when only their names could not be read', async () => {
 test('a fault in the flow is shown, and the next scan works', async () => {
   const app = await start('฿380');
   await app.send(importRequested());
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
   // Converting this throws.
   await app.send(itemCorrected({item: app.items()[0], change: {amount: NaN}}));
   await app.send(saveRequested());
+  expect(logged).toHaveBeenCalled();
+  logged.mockRestore();
   expect(app.state().app.toast.text).toMatch(/Something went wrong/);
   await app.send(scanClosed(), importRequested());
   expect(app.items()).toMatchObject([{converted: 10}]);
