@@ -4,7 +4,7 @@ import {showPrices} from '../tracking/chips.js';
 import {followTracks} from '../tracking/follow.js';
 import {createHinter} from '../tracking/hints.js';
 import {interpret} from '../tracking/interpret.js';
-import {ROUGH_PIXELS, createLookout} from '../tracking/lookout.js';
+import {ROUGH_PIXELS, createLookout, isResting} from '../tracking/lookout.js';
 import {mergeDetection} from '../tracking/merge.js';
 import {sizeOf} from '../tracking/places.js';
 import {
@@ -83,9 +83,15 @@ const createView = (ocr, nextId) => {
   };
 
   /** Does this frame's share of the reading, prices first. Tells whether there was any. */
-  const readShare = async (frame, look, {currency, labels}) => {
-    const reader = createTrackReader(ocr, frame, {currency, now, nextId});
-    const due = look === 'close' ? [] : linesToRead(tracks, frame, now);
+  const readShare = async (frame, look, {currency, labels, isAtRest}) => {
+    const reader = createTrackReader(ocr, frame, {
+      currency,
+      isAtRest,
+      now,
+      nextId,
+    });
+    const due =
+      look === 'close' ? [] : linesToRead(tracks, frame, {isAtRest, now});
     if (look === 'routine' && !due.length) {
       due.push(...linesToAudit(tracks, now));
     }
@@ -119,14 +125,16 @@ const createView = (ocr, nextId) => {
     tracks = followed.tracks;
     reference = followed.motion ? pyramid : reference;
 
+    const isAtRest = isResting(followed.motion, frame);
     const look = lookout.choose(pyramid, followed.motion, {
       ...summarise(tracks, frame, now),
+      isAtRest,
       hasPrices: shown.length > 0,
     });
     if (look) {
       await detect(frame, pyramid, look);
     }
-    const hasRead = await readShare(frame, look, {currency, labels});
+    const hasRead = await readShare(frame, look, {currency, labels, isAtRest});
 
     const isNewCurrency = page && page.currency !== currency;
     if (hasRead || hasLeft || isNewCurrency || page.premium !== premium) {
@@ -138,6 +146,7 @@ const createView = (ocr, nextId) => {
     const isPageRead = !needsMending && !tracks.some(isUnread);
     shown = showPrices(page.prices, isNewCurrency ? [] : shown, {
       isPageRead,
+      isAtRest,
       now,
       nextId,
     });

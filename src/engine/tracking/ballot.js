@@ -4,8 +4,8 @@ const MAX_READINGS = 5;
 // In sure readings: how far ahead a text must be to take over, and to need no more readings.
 const TAKEOVER = 0.3;
 const SETTLED = 1.2;
-// A quick reading has had no second opinion.
-const QUICK_WORTH = 0.5;
+// A hasty reading had no second opinion, or was made while the picture moved and may be smeared.
+const HASTY_WORTH = 0.5;
 
 // Readings agree when they have the same numbers and signs, whatever they make of the words.
 const NUMERAL = '[\\p{N}〇一二三四五六七八九十百千万]';
@@ -17,12 +17,13 @@ export const figuresOf = line =>
 
 const numbersIn = text => text.replace(/,/g, '.').match(NUMBER) ?? [];
 
-const voteOf = (line, {quick} = {}) => {
-  const worth = quick ? QUICK_WORTH : 1;
+const voteOf = (line, {isHasty} = {}) => {
+  const worth = isHasty ? HASTY_WORTH : 1;
   const numbers = numbersIn(line.text);
   const confidences = figuresOf(line).map(({confidence}) => confidence);
   return {
     line,
+    isHasty,
     numbers,
     key: [...numbers, ...(line.text.match(/\p{Sc}/gu) ?? [])].join(' '),
     weight: worth * (confidences.length ? Math.min(...confidences) : 0.5),
@@ -53,14 +54,18 @@ export const withVote = (ballot, line, options) => {
   const leader = takesOver ? vote : incumbent;
   const rivals = votes.filter(({key}) => key !== leader.key);
   const lead = supportOf(leader) - Math.max(0, ...rivals.map(supportOf));
+  const isDecided =
+    lead >= SETTLED ||
+    votes.length === MAX_READINGS ||
+    (votes.length >= 3 && !rivals.length);
+  const calm = votes.filter(({isHasty}) => !isHasty);
   return {
     votes,
     leader,
     isSettled:
-      votes.length === MAX_READINGS ||
-      lead >= SETTLED ||
-      (votes.length >= 3 && !rivals.length) ||
-      votes.every(({key}) => !key),
+      votes.every(({key}) => !key) ||
+      (isDecided &&
+        calm.length >= (calm.some(({key}) => key === leader.key) ? 1 : 3)),
   };
 };
 

@@ -3,8 +3,8 @@ import {boxAround, pointIn} from '../ocr/quads.js';
 import {boxesMeet, sizeOf} from './places.js';
 import {isLost} from './track.js';
 
-// One reading this sure is shown at once. Any other waits for a second that agrees.
-const SURE_AT_ONCE = 0.9;
+// One reading this sure, of a picture at rest, is shown at once. Any other waits for a second that agrees.
+const SURE_AT_ONCE = 0.95;
 // With this many of its last readings against it, a price is shown as a guess.
 const CONTESTED = 2;
 
@@ -25,10 +25,10 @@ const itemOf = ({item, track, tallies, corners}) => ({
       : null),
 });
 
-const isCredible = ({item, tallies, mayHaveCents}, displaces) =>
+const isCredible = ({item, tallies, mayHaveCents}, mustAgree) =>
   !mayHaveCents &&
   (tallies.every(({pro, contra}) => pro >= 2 && pro > contra) ||
-    (!displaces &&
+    (!mustAgree &&
       item.confidence >= SURE_AT_ONCE &&
       tallies.every(({contra}) => !contra)));
 
@@ -36,7 +36,11 @@ const isCredible = ({item, tallies, mayHaveCents}, displaces) =>
  * What frame `now` shows, as {chip, price}, given what the last one showed. A chip that is on
  * show stays for as long as its price does; a new one has to be credible.
  */
-export const showPrices = (prices, shown, {isPageRead, now, nextId}) => {
+export const showPrices = (
+  prices,
+  shown,
+  {isPageRead, isAtRest, now, nextId},
+) => {
   const unclaimed = new Set(shown);
   // Only the whole page tells whether its bare numbers are prices.
   const takesBare = isPageRead || shown.some(({chip}) => isBare(chip));
@@ -53,7 +57,8 @@ export const showPrices = (prices, shown, {isPageRead, now, nextId}) => {
     const earlier = [...unclaimed].filter(here);
     const same = earlier.find(({chip}) => isSamePrice(chip, item));
     const mayAppear =
-      (takesBare || !isBare(item)) && isCredible(price, earlier.length > 0);
+      (takesBare || !isBare(item)) &&
+      isCredible(price, earlier.length > 0 || !isAtRest);
     if (!same && !mayAppear) {
       return [];
     }

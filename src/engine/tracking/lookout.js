@@ -40,6 +40,9 @@ const travelOf = (motion, {width, height}) =>
     ].map(corner => distance(corner, moved(motion, corner))),
   ) / Math.min(width, height);
 
+export const isResting = (motion, frame) =>
+  motion !== null && travelOf(motion, frame) < AT_REST;
+
 const looksDifferent = (old, current) => {
   // Exposure may have changed, but not by any factor.
   const gain = Math.min(
@@ -62,7 +65,7 @@ export const createLookout = () => {
   const choose = (
     pyramid,
     motion,
-    {hasPrices, isPriceChanged, isUnsure, isBlurred, isBusy},
+    {isAtRest, hasPrices, isPriceChanged, isUnsure, isBlurred, isBusy},
   ) => {
     if (!last || isPriceChanged) {
       return 'rough';
@@ -72,22 +75,18 @@ export const createLookout = () => {
     if (isBlurred) {
       return null;
     }
-    const isChanged = () =>
-      isUnsure ||
+    const isViewChanged = () =>
       travelOf(last.motion, pyramid[0]) > NEW_GROUND ||
       looksDifferent(last.overview, overview(pyramid, last.motion));
-    // Where something never stops moving in the background, the close look must still come.
-    const isAtRest = motion && travelOf(motion, pyramid[0]) < AT_REST;
-    if (
-      last.kind === 'rough' &&
-      isAtRest &&
-      (last.hasSmallText || (!hasPrices && !isBusy))
-    ) {
-      return 'close';
+    if (last.kind === 'rough' && isAtRest) {
+      // With no text to follow, only the view itself shows that the camera is still sweeping.
+      if (last.hasSmallText || (!hasPrices && !isBusy && !isViewChanged())) {
+        return 'close';
+      }
     }
     const pause =
       CHANGE_PAUSE[isBusy ? 'reading' : hasPrices ? 'withPrices' : 'without'];
-    if (last.age >= pause && isChanged()) {
+    if (last.age >= pause && (isUnsure || isViewChanged())) {
       return 'rough';
     }
     return last.age >= routinePause && !isBusy ? 'routine' : null;

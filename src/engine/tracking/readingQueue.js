@@ -12,6 +12,8 @@ const WORDS_SHARE = 10;
 const AUDIT_SHARE = 10;
 
 const SURE = 0.9;
+// The rest can wait until the picture is at rest.
+const READINGS_IN_MOTION = 3;
 
 const takeShare = (tracks, share) => {
   let used = 0;
@@ -59,21 +61,29 @@ const isInQuestion = track => {
   );
 };
 
-/** The lines that are unread, then those whose readings do not yet agree. */
-export const linesToRead = (tracks, frame, now) => {
+const alternating = (first, second) =>
+  Array.from({length: Math.max(first.length, second.length)}, (_, i) => [
+    first[i],
+    second[i],
+  ])
+    .flat()
+    .filter(Boolean);
+
+/** Unread lines in turn with prices that have had one reading, then others that are not settled. */
+export const linesToRead = (tracks, frame, {isAtRest, now}) => {
   const unread = likeliestFirst(
     tracks.filter(({line}) => !line),
     frame,
   );
   const unsettled = legible(tracks, now)
     .filter(isInQuestion)
-    .sort(longestWaitingFirst);
+    .filter(({ballot}) => isAtRest || ballot.votes.length < READINGS_IN_MOTION)
+    .sort((a, b) => isPriced(b) - isPriced(a) || longestWaitingFirst(a, b));
+  const unconfirmed = unsettled.filter(
+    track => isPriced(track) && track.ballot.votes.length < 2,
+  );
   return takeShare(
-    [
-      ...unread,
-      ...unsettled.filter(isPriced),
-      ...unsettled.filter(track => !isPriced(track)),
-    ],
+    [...new Set([...alternating(unread, unconfirmed), ...unsettled])],
     unread.length === tracks.length ? FIRST_SHARE : SHARE,
   );
 };

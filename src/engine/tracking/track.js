@@ -101,7 +101,7 @@ const adoptQuad = (track, quad, frame) => {
 };
 
 /** Counts a reading of the track in frame `now`. */
-export const addReading = (track, line, {frame, now, quick}) => {
+export const addReading = (track, line, {frame, now, isHasty}) => {
   const [before] = track.replaces;
   const carriesOn =
     track.replaces.length === 1 &&
@@ -115,7 +115,7 @@ export const addReading = (track, line, {frame, now, quick}) => {
       : before.ballot;
     track.words = isDoubted(before) ? null : before.words;
   }
-  const ballot = withVote(track.ballot, line, {quick});
+  const ballot = withVote(track.ballot, line, {isHasty});
   if (track.line && !readAlike(track.line, ballot.leader.line)) {
     track.words = null;
   }

@@ -30,14 +30,20 @@ const pageTurner = tracks => {
       );
 };
 
-export const createTrackReader = (ocr, frame, {currency, now, nextId}) => ({
+export const createTrackReader = (
+  ocr,
+  frame,
+  {currency, isAtRest, now, nextId},
+) => ({
   /** Reads the `due` tracks for their prices. */
   async read(tracks, due, {quick}) {
     const turnToPage = pageTurner(tracks);
     const quads = due.map(({quad, line}) => (line ? quad : turnToPage(quad)));
     const lines = await readLines(ocr, frame, quads, {currency, quick});
     const replaced = new Set(due.flatMap(({replaces}) => replaces));
-    due.forEach((track, i) => addReading(track, lines[i], {frame, now, quick}));
+    due.forEach((track, i) =>
+      addReading(track, lines[i], {frame, now, isHasty: quick || !isAtRest}),
+    );
     return tracks.filter(track => !replaced.has(track));
   },
 
@@ -52,7 +58,7 @@ export const createTrackReader = (ocr, frame, {currency, now, nextId}) => ({
         return trackOf.get(line);
       }
       const track = {...createTrack(nextId(), line.quad, []), isMended: true};
-      addReading(track, line, {frame, now});
+      addReading(track, line, {frame, now, isHasty: !isAtRest});
       return track;
     });
     return [...mended, ...tracks.filter(track => !hasText(track))];

@@ -18,7 +18,10 @@ beforeAll(async () => {
   ocr = await createNodeOcr();
 });
 
-const tag = (text, options) => pictureOf(paperTag(text, SIZE), options);
+const tag = text => pictureOf(paperTag(text, SIZE));
+
+const drawn = {};
+const scene = name => (drawn[name] ??= pictureOf(DRAWINGS[name]()));
 
 const list = prices =>
   pictureOf(
@@ -82,7 +85,7 @@ describe('a steady scene', () => {
     'settles on the prices of the %s and stays there',
     async (name, currency, amounts) => {
       const live = startLive({currency});
-      const results = await live.show(await pictureOf(DRAWINGS[name]()), 16);
+      const results = await live.show(await scene(name), 14);
 
       expect(amountsOf(results.at(-1))).toEqual(amounts);
       results
@@ -126,7 +129,7 @@ describe('a steady scene', () => {
     for (const blur of [12, 7, 4]) {
       await live.show(await pictureOf(DRAWINGS.menu(), {blur}), 2);
     }
-    const results = await live.show(await pictureOf(DRAWINGS.menu()), 12);
+    const results = await live.show(await scene('menu'), 12);
     expect(amountsOf(results.at(-1))).toEqual(MENU);
   });
 });
@@ -139,7 +142,7 @@ describe('a moving hand', () => {
     ['jerk', i => ({x: i % 2 ? 40 : -20, y: i % 2 ? -60 : 55})],
   ])('keeps each chip on its price through a %s', async (_, pose) => {
     const live = startLive({currency: 'JPY'});
-    const picture = await pictureOf(DRAWINGS.menu());
+    const picture = await scene('menu');
     const settled = (
       await live.show(picture, 6, {pose: () => ({x: 0, y: 0})})
     ).at(-1);
@@ -166,7 +169,7 @@ describe('a moving hand', () => {
     'keeps its chips through a blur of %d pixels for %d frames',
     async (blur, count) => {
       const live = startLive({currency: 'JPY'});
-      const sharp = await pictureOf(DRAWINGS.menu());
+      const sharp = await scene('menu');
       const settled = (await live.show(sharp, 6)).at(-1);
 
       expectSteady(
@@ -200,6 +203,18 @@ describe('a moving hand', () => {
       new Set([12800]),
     );
     expect(amountsOf(back.at(-1))).toEqual([12800]);
+  });
+
+  it('reads a page that is held sideways', async () => {
+    const pose = () => ({degrees: 90, zoom: 0.9});
+    const results = await startLive({currency: 'CHF'}).show(
+      await scene('receipt'),
+      8,
+      {pose},
+    );
+    expect(amountsOf(results.at(-1)).sort((a, b) => a - b)).toEqual([
+      5.8, 7.5, 9, 28.5, 50.8,
+    ]);
   });
 
   it('starts afresh when the phone is turned on its side', async () => {
@@ -285,7 +300,7 @@ describe('settings', () => {
 
   it('links labels in the frame in which premium begins', async () => {
     const live = startLive({currency: 'CHF'});
-    const picture = await pictureOf(DRAWINGS.receipt());
+    const picture = await scene('receipt');
     const free = (await live.show(picture, 10)).at(-1);
     const [premium] = await live.show(picture, 1, {premium: true});
 
@@ -297,7 +312,7 @@ describe('settings', () => {
   });
 
   it('reads words for translation after the prices, a few at a time', async () => {
-    const picture = await pictureOf(DRAWINGS.menu());
+    const picture = await scene('menu');
     const plain = await startLive({currency: 'JPY'}).show(picture, 5);
     const live = startLive({currency: 'JPY'});
     const results = await live.show(picture, 16, {labels: true});

@@ -1,5 +1,6 @@
 import {createNodeOcr} from '../../../../scripts/lib/nodeOcr.mjs';
 import {paperTag, pictureOf} from '../../../../scripts/scenes/film.mjs';
+import {createLocalRecognizer} from '../../../services/recognizer/local.js';
 import {createScanSession} from '../scanSession.js';
 
 const OPTIONS = {currency: 'USD', premium: false, labels: false};
@@ -24,6 +25,24 @@ it('serves a photo that is asked for during a live frame, with the models opened
   expect(page.items).toMatchObject([{amount: 12.5}]);
   expect(onPrices).toHaveBeenCalledTimes(1);
   expect(openOcr).toHaveBeenCalledTimes(1);
+});
+
+it('answers in the same shape as the stand-in', async () => {
+  const [real, standIn] = await Promise.all(
+    [
+      createScanSession(async () => ocr),
+      createLocalRecognizer({text: '$12.50'}),
+    ].map(async recognizer => {
+      await recognizer.prepare();
+      recognizer.resetLive();
+      const live = await recognizer.readFrame(frame, OPTIONS);
+      const page = await recognizer.readPhoto(frame, OPTIONS);
+      return [live, live.chips[0], page, page.items[0]].map(part =>
+        Object.keys(part).sort(),
+      );
+    }),
+  );
+  expect(standIn).toEqual(real);
 });
 
 it('carries no chip past a reset', async () => {

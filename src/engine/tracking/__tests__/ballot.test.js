@@ -15,7 +15,9 @@ const leadersOf = (...readings) => {
 };
 
 const ballotOf = (...texts) =>
-  texts.map(text => reading(text)).reduce(withVote, NO_VOTES);
+  texts
+    .map(text => reading(text))
+    .reduce((ballot, line) => withVote(ballot, line), NO_VOTES);
 
 it('outvotes a sure misreading with two readings', () => {
   expect(leadersOf(reading('$880'), reading('$380'), reading('$380'))).toEqual([
@@ -42,6 +44,18 @@ it('settles when the figures agree, whatever the words', () => {
   expect(ballotOf('Soup 4,50').isSettled).toBe(false);
   expect(ballotOf('Soup 4,50', 'Soap 4.50').isSettled).toBe(true);
   expect(ballotOf('Soup 4,50', 'Soup 450').isSettled).toBe(false);
+});
+
+it('is not settled by hasty readings alone', () => {
+  const hasty = ['$81', '$81', '$81'].reduce(
+    (ballot, text) => withVote(ballot, reading(text), {isHasty: true}),
+    NO_VOTES,
+  );
+  expect(hasty.isSettled).toBe(false);
+  expect(withVote(hasty, reading('$81')).isSettled).toBe(true);
+  expect(
+    withVote(withVote(hasty, reading('$1')), reading('$1')).leader.line.text,
+  ).toBe('$1');
 });
 
 it('stops at five readings, whether or not they agree', () => {
