@@ -52,10 +52,8 @@ const readLanguages = () => {
     const own = withPieces(entries);
     const shared = conceptsIn(code);
     const isLatin = settings.scripts === 'latin';
-    const written = [
-      ...byPriority(own, shared, settings),
-      ...(isLatin ? international : []),
-    ];
+    const borrowed = isLatin ? international : [];
+    const written = [...byPriority(own, shared, settings), ...borrowed];
     const longTail = [
       ...(isLatin ? englishLoans : []),
       ...(code === 'zh'
@@ -65,7 +63,7 @@ const readLanguages = () => {
           ])
         : []),
     ];
-    return {code, settings, own, shared, written, longTail};
+    return {code, settings, own, shared, borrowed, written, longTail};
   });
 };
 

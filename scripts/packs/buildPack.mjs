@@ -4,6 +4,7 @@ import {
   tidy,
   wordsOf,
 } from '../../src/engine/translation/spelling.js';
+import {withUsualMeat} from '../../src/engine/translation/usualMeat.js';
 
 const THAI_TONES = /[\u0e47-\u0e4c]/g;
 
@@ -66,7 +67,7 @@ export const buildWriting = ({settings, entries}, convert = text => text) => {
     const isTerm =
       english && !note && !more.length && !['tail', 'after'].includes(role);
     for (const name of isTerm ? [singular(english), ...synonyms] : []) {
-      const term = name.toLowerCase();
+      const term = withUsualMeat(name).toLowerCase();
       const isPluralOfKnown =
         !synonyms.length && terms.has(term.replace(/e?s$/, ''));
       if (!terms.has(term) && !isPluralOfKnown) {

@@ -20,17 +20,30 @@ const knownOf = forms => {
 
 const formsOf = entries => entries.flatMap(entry => entry.forms);
 
-/** `languages` are the supported ones: {code, settings, written}. */
+// The "con" of "chili con carne" is no clue to every language that borrows the name.
+const withoutSmallWords = form =>
+  form
+    .split(' ')
+    .filter(word => word === form || word.length > 3)
+    .join(' ');
+
+/** `languages` are the supported ones: {code, settings, own, shared, borrowed}. */
 export const buildClues = languages => {
   const others = readWordList('clues.txt');
   const everyday = code =>
     formsOf(others.entries.filter(({gloss}) => gloss === code));
-  const supported = languages.map(({code, settings, written}) => ({
-    code,
-    letters: settings.letters,
-    compounds: 'compounds' in settings,
-    forms: [...formsOf(written), ...everyday(code)],
-  }));
+  const supported = languages.map(
+    ({code, settings, own, shared, borrowed}) => ({
+      code,
+      letters: settings.letters,
+      compounds: 'compounds' in settings,
+      forms: [
+        ...formsOf([...shared, ...own]),
+        ...formsOf(borrowed).map(withoutSmallWords),
+        ...everyday(code),
+      ],
+    }),
+  );
   const unsupported = Object.entries(others.settings).map(
     ([code, letters]) => ({
       code,

@@ -1,5 +1,6 @@
 // Turns a glossary's plain English into pieces of meaning: [role, text, note?].
 import {englishTerms} from '../../src/engine/translation/terms.js';
+import {withUsualMeat} from '../../src/engine/translation/usualMeat.js';
 
 const MARKED = /^\[(\w+)\] ?(.*)$/;
 const NAMED = /^([^:]+): (.+)$/;
@@ -12,11 +13,13 @@ export const createMeanings = concepts => {
     concepts.map(concept => [concept.forms.en[0].toLowerCase(), concept]),
   );
   const termsOf = english =>
-    englishTerms(english, term => byEnglish.get(term)).map(({text, found}) => ({
-      text,
-      found,
-      role: found?.role ?? (LOOKS_LIKE_TRAIT.test(text) ? 'trait' : 'food'),
-    }));
+    englishTerms(english, term => byEnglish.get(withUsualMeat(term))).map(
+      ({text, found}) => ({
+        text,
+        found,
+        role: found?.role ?? (LOOKS_LIKE_TRAIT.test(text) ? 'trait' : 'food'),
+      }),
+    );
   const textOf = terms =>
     terms
       .map(term => term.text)

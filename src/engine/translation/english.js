@@ -1,6 +1,7 @@
 // Puts pieces of meaning into English word order. English is the step between any two languages.
 import {plural, singular} from './inflect.js';
 import {isNoun, nounPhrase} from './nounPhrase.js';
+import {withMeatSettled} from './usualMeat.js';
 
 const lastOf = list => list[list.length - 1];
 
@@ -23,7 +24,7 @@ const withoutRepeats = pieces => {
 };
 
 const phrase = (allPieces, headFirst) => {
-  const pieces = withoutRepeats(allPieces);
+  const pieces = withoutRepeats(withMeatSettled(allPieces, headFirst));
   const tails = pieces.filter(({role}) => role === 'tail');
   return [nounPhrase(pieces, headFirst), ...tails.map(({text}) => plural(text))]
     .filter(Boolean)
@@ -40,9 +41,14 @@ const withNeighbours = pieces => {
       const unit = inflect(piece.text);
       result.push({role: 'tail', text: `(${before.text} ${unit})`});
     } else if (piece.role === 'unit') {
-      result.push({role: 'part', text: singular(piece.text)});
+      // A glass or a bottle says something without a count; a piece does not.
+      if (piece.text !== 'piece(s)') {
+        result.push({role: 'part', text: singular(piece.text)});
+      }
     } else if (piece.role === 'after' && isNoun(lastOf(result))) {
-      result.push({role: 'tail', text: `${piece.text} ${result.pop().text}`});
+      const size = result[result.length - 2]?.role === 'prefix' ? 2 : 1;
+      const texts = [piece, ...result.splice(-size)].map(({text}) => text);
+      result.push({role: 'tail', text: texts.join(' ')});
     } else if (!['count', 'after', 'filler'].includes(piece.role)) {
       result.push(piece);
     }

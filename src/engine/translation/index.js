@@ -14,11 +14,12 @@ export const openPack = text => {
  * `writing` is the target's entry in its pack's `writing`; English needs none.
  */
 export const translateLine = (line, {lexicon}, writing) => {
-  const pieces = readLine(line, lexicon);
-  const english = pieces && toEnglish(pieces, lexicon.headFirst);
+  const read = readLine(line, lexicon);
+  const english = read && toEnglish(read.pieces, lexicon.headFirst);
   if (!english) {
     return null;
   }
   const text = writing ? fromEnglish(english, writing) : english;
-  return text && text[0].toUpperCase() + text.slice(1);
+  const unread = read.unread.length ? ` [${read.unread.join(' ')}]` : '';
+  return text && text[0].toUpperCase() + text.slice(1) + unread;
 };

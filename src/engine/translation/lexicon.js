@@ -41,6 +41,7 @@ export const createLexicon = reading => {
     scripts: reading.scripts,
     headFirst: reading.headFirst,
     compounds: reading.compounds,
+    tonal: reading.tonal,
     has: key => key in entries,
     closest,
     /** The one key that a single misread character leads to, if there is just one meaning. */

@@ -1,6 +1,7 @@
 // Finds the cheapest way to cut a run of words into known terms and unknown rests.
 
-import {fold} from './spelling.js';
+import {dropChanceTerms} from './chance.js';
+import {contradicts, fold, keepsTones} from './spelling.js';
 
 // unknown: cost of an unexplained letter. sure: letters that make a term believable
 // inside an otherwise unknown word. slip: key length from which one misread letter is forgiven.
@@ -29,7 +30,13 @@ const keyOf = (plain, lexicon) =>
   [plain, lexicon.stem(plain)].find(lexicon.has);
 
 const layOut = (words, lexicon) => {
-  const line = {plain: '', written: '', wordAt: [], words: []};
+  const line = {
+    plain: '',
+    written: '',
+    wordAt: [],
+    words: [],
+    hasTones: lexicon.tonal && words.some(word => keepsTones(word.text)),
+  };
   for (const {text, script} of words) {
     const plain = lexicon.plain(text);
     const start = line.plain.length;
@@ -132,17 +139,24 @@ const misreadTerm = (line, start, lexicon, offer) => {
     !word.key &&
     lexicon.nearKey(word.stem);
   if (key) {
-    offer(word.end, lexicon.closest(key, word.written), TERM + SLIP);
+    const term = lexicon.closest(key, word.written);
+    offer(word.end, {...term, guessed: true}, TERM + SLIP);
   }
 };
 
 // Thai vowel signs belong to a consonant, so no word starts or ends between the two.
 const THAI_BEFORE = /[\u0e40-\u0e44]/;
 const THAI_AFTER = /[\u0e30-\u0e3a\u0e47-\u0e4e]/;
-const canCut = ({plain, wordAt}, at) =>
-  wordAt[at]?.script !== 'thai' ||
+// Nor does a word start with one of these kana.
+const KANA_AFTER = /[ーんンっッゃゅょャュョァィゥェォ]/;
+const canCut = ({written, wordAt}, at) =>
+  !wordAt[at] ||
   at === wordAt[at].start ||
-  !(THAI_AFTER.test(plain[at]) || THAI_BEFORE.test(plain[at - 1]));
+  !(
+    KANA_AFTER.test(written[at]) ||
+    THAI_AFTER.test(written[at]) ||
+    THAI_BEFORE.test(written[at - 1])
+  );
 
 const cheapestPath = (line, lexicon) => {
   const size = line.plain.length;
@@ -164,10 +178,13 @@ const cheapestPath = (line, lexicon) => {
         : {before, start, end: start + 1, cost: fresh + word.unknown};
     keep(unknown);
     if (canCut(line, start)) {
-      const offer = (end, {pieces}, cost) => {
-        if (canCut(line, end)) {
+      const offer = (end, {pieces, spelling, guessed}, cost) => {
+        const isOtherWord =
+          line.hasTones &&
+          (guessed || contradicts(line.written.slice(start, end), spelling));
+        if (canCut(line, end) && !isOtherWord) {
           const total = before.cost + cost - start * LATE_CUT;
-          keep({before, start, end, pieces, cost: total});
+          keep({before, start, end, pieces, guessed, cost: total});
         }
       };
       const finders = word.spaced ? [wordTerms, partTerms] : [unspacedTerms];
@@ -178,48 +195,14 @@ const cheapestPath = (line, lexicon) => {
   }
   const path = [];
   for (let step = best[size]; step.before; step = step.before) {
-    path.unshift({start: step.start, end: step.end, pieces: step.pieces});
+    const {start, end, pieces, guessed} = step;
+    path.unshift({start, end, pieces, guessed});
   }
   return path;
 };
 
-const isSure = (line, {start, end, pieces}) => {
-  const word = line.wordAt[start];
-  // Korean names its kinds of dish in one syllable at the end of a word.
-  const closesKoreanDish =
-    word.script === 'hangul' && end === word.end && pieces[0][0] === 'dish';
-  return (
-    end - start >= word.sure ||
-    word !== line.wordAt[end - 1] ||
-    closesKoreanDish
-  );
-};
-
-/** A short term that touches an unknown rest of its word is chance, so it joins that rest. */
-const dropChanceTerms = (line, path) => {
-  const inOneWord = (left, right) =>
-    line.wordAt[left.end - 1] === line.wordAt[right.start];
-  const isDoubtful = span => !span.pieces || !isSure(line, span);
-  const kept = [];
-  for (let span of path) {
-    for (
-      let last = kept[kept.length - 1];
-      last &&
-      inOneWord(last, span) &&
-      !(last.pieces && span.pieces) &&
-      isDoubtful(last) &&
-      isDoubtful(span);
-      last = kept[kept.length - 1]
-    ) {
-      span = {start: kept.pop().start, end: span.end};
-    }
-    kept.push(span);
-  }
-  return kept;
-};
-
 /**
- * Cuts words into spans: {text, script, weight, pieces}, without pieces where unknown.
+ * Cuts words into spans: {text, script, weight, pieces, guessed}, without pieces where unknown.
  * The weight makes lengths comparable between scripts.
  */
 export const segment = (words, lexicon) => {
@@ -229,13 +212,14 @@ export const segment = (words, lexicon) => {
   const line = layOut(words, lexicon);
   const original = words.map(word => word.text).join('');
   return dropChanceTerms(line, cheapestPath(line, lexicon)).map(
-    ({start, end, pieces}) => ({
+    ({start, end, pieces, guessed}) => ({
       text: original.slice(start, end),
       script: line.wordAt[start].script,
       weight: line.wordAt
         .slice(start, end)
         .reduce((sum, word) => sum + word.unknown, 0),
       pieces,
+      guessed,
     }),
   );
 };

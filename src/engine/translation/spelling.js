@@ -21,11 +21,12 @@ const MISREAD_LONG_VOWEL = /(?<=[ァ-ヺ])(?:[-―—−](?!\d)|一(?![一-鿿])
 const MISREAD_LETTER = /(?<=[a-z]{2})[01](?=[a-z])|(?<![\d.,])0(?=[a-z]{3})/gi;
 const LIGATURES = {ß: 'ss', œ: 'oe', Œ: 'Oe', æ: 'ae', Æ: 'Ae'};
 
-/** Evens out width, ligatures, lost spaces and characters that a recogniser takes for their twins. */
+/** Evens out width, ligatures, Thai repeat signs, lost spaces and characters that a recogniser takes for their twins. */
 export const tidy = text =>
   text
     .normalize('NFKC')
     .replace(/[ßœŒæÆ]/g, ligature => LIGATURES[ligature])
+    .replace(/ๆ/g, ' ')
     .replace(MISREAD_KANA, twin => KANA_TWINS[twin])
     .replace(MISREAD_LONG_VOWEL, 'ー')
     .replace(MISREAD_LETTER, digit => (digit === '0' ? 'o' : 'l'))
@@ -129,6 +130,17 @@ export const distance = (written, spelling) => {
   return above[b.length];
 };
 
+/** Whether the text has Vietnamese letters that a recogniser gives only when it reads tones. */
+export const keepsTones = text => /[\u1ea0-\u1ef9]/.test(text);
+
+const marksOf = text => text.normalize('NFD').match(/[\u0300-\u036fđ]/g) ?? [];
+
+/** Whether the written word has an accent that the spelling lacks, as "giảm" has against "giấm". */
+export const contradicts = (written, spelling) => {
+  const marks = marksOf(spelling);
+  return marksOf(written).some(mark => !marks.includes(mark));
+};
+
 const LOOK_ALIKES = [
   'ilt',
   'oaec',
@@ -140,12 +152,18 @@ const LOOK_ALIKES = [
   'шщц',
   'оеса',
   'ьъ',
+  // Katakana, as their keys are in hiragana: シツ, ソンリ, クワケタ and so on.
+  ...'しつ そんり くわけた うわふら こゆよろ ちて すぬ あま なめ'.split(' '),
 ];
 const SAFE_LENGTH = 8;
 
+const looksAlike = (a, b) =>
+  a.normalize('NFD')[0] === b.normalize('NFD')[0] ||
+  LOOK_ALIKES.some(set => set.includes(a) && set.includes(b));
+
 /**
- * Whether one added, lost or changed character turns a into b. Short words of an alphabet lie
- * close together, so in them a letter may only be doubled or change into one of its shape.
+ * Whether one added, lost or changed character turns a into b. Short words in an alphabet or in
+ * kana lie close together, so there a letter may only be lengthened or change into one of its shape.
  */
 export const isOneSlipApart = (a, b) => {
   const [short, long] = a.length < b.length ? [a, b] : [b, a];
@@ -157,10 +175,10 @@ export const isOneSlipApart = (a, b) => {
   if (long.slice(at + 1) !== short.slice(changed ? at + 1 : at)) {
     return false;
   }
-  if (long.length >= SAFE_LENGTH || !/^[a-zа-я]/.test(a)) {
+  if (long.length >= SAFE_LENGTH || !/^[a-zа-яぁ-ゖ]/.test(a)) {
     return true;
   }
   return changed
-    ? LOOK_ALIKES.some(set => set.includes(short[at]) && set.includes(long[at]))
-    : long[at] === long[at - 1];
+    ? looksAlike(short[at], long[at])
+    : long[at] === long[at - 1] || 'ーつ'.includes(long[at]);
 };

@@ -9,6 +9,8 @@ describe('with no pack yet, the right one is offered', () => {
     ['es', 'EUR', ['Gambas al ajillo 12,00', 'Tortilla de patatas 8,00']],
     ['pt', 'EUR', ['Caldo verde 3,50']],
     ['pt', 'EUR', ['Filetes de pescada']],
+    ['pt', 'EUR', ['Pastel de nata']],
+    ['es', 'EUR', ['Cookie con Nutella']],
     ['it', 'CHF', ['Spaghetti alle vongole 24.–']],
     ['fr', 'CHF', ['Filets de perche, frites 32.–']],
     ['de', 'EUR', ['Schweinshaxe mit Sauerkraut']],

@@ -43,6 +43,42 @@ describe('a dish says what it is, in English word order', () => {
   ]);
 });
 
+describe('a dish has its usual meat unless another is named', () => {
+  expectEach([
+    ['JPY', '唐揚げ', 'Deep-fried chicken'],
+    ['JPY', 'たこ唐揚げ', 'Deep-fried octopus'],
+    ['JPY', '海老餃子', 'Shrimp gyoza (dumplings)'],
+    ['JPY', 'しそ餃子', 'Shiso gyoza (pork dumplings)'],
+    ['JPY', '海老とカルビ', 'Shrimp and beef short rib'],
+    ['KRW', '돼지곰탕', 'Pork bone soup'],
+    ['ARS', 'Milanesa', 'Breaded beef cutlet'],
+    ['ARS', 'Milanesa de pollo', 'Breaded chicken cutlet'],
+    ['EUR', 'Suprême de pintade', 'Guinea fowl breast'],
+  ]);
+});
+
+describe('goods and receipt words are not food', () => {
+  expectEach([
+    ['JPY', 'フライパン', 'Frying pan'],
+    ['JPY', 'ティッシュ', 'Tissues'],
+    ['CNY', '香水', 'Perfume'],
+    ['THB', 'น้ำยาล้างจาน', 'Detergent'],
+    ['VND', 'Sữa tắm', 'Shower gel'],
+    ['EUR', 'Eau de toilette', 'Perfume'],
+    ['JPY', '落ち着いた雰囲気の店内', null],
+  ]);
+});
+
+describe('small words leave no litter', () => {
+  expectEach([
+    ['THB', 'ไก่ย่างครึ่งตัว', 'Grilled half chicken'],
+    ['THB', 'โค้กเย็นๆ', 'Iced cola'],
+    ['THB', 'โกโก้เย็น', 'Iced chocolate drink'],
+    ['JPY', 'じゃがバター塩辛のせ', 'Potato with butter and fermented squid'],
+    ['CNY', '梅汁番茄', 'Tomatoes in plum sauce'],
+  ]);
+});
+
 describe('endings and compounds', () => {
   expectEach([
     ['EUR', 'Tomatensuppe', 'Tomato soup'],
@@ -66,6 +102,8 @@ describe('lost accents and misread characters', () => {
     ['EUR', 'Ensalada de p0llo', 'Chicken salad'],
     ['EUR', 'Ensalada de ceboila', 'Onion salad'],
     ['JPY', 'チキン力レ一', 'Chicken curry'],
+    ['JPY', 'ハンハーガー', 'Burger'],
+    ['JPY', 'マッツュルーム', 'Mushrooms'],
     ['JPY', 'ﾋﾞｰﾙ', 'Beer'],
     ['JPY', '烧鸟', 'Yakitori (grilled chicken skewers)'],
     ['KRW', '김 치 찌 개', 'Kimchi stew'],
@@ -86,9 +124,13 @@ describe('prices, dish numbers and leaders are left out, and counts kept', () =>
 
 describe('an unknown word stays visible and is not cut into foods', () => {
   expectEach([
-    ['JPY', 'ザルツブルグ風チキン', 'ザルツブルグ chicken'],
+    ['JPY', 'ザルツブルグ風チキン', 'Chicken [ザルツブルグ]'],
     ['EUR', 'Merluza Matarromera', 'Hake Matarromera'],
-    ['RUB', 'Пиво Старый', 'Старый beer'],
+    ['RUB', 'Пиво Старый', 'Beer [Старый]'],
+    ['JPY', '雪国ポークカレー', 'Pork curry [雪国]'],
+    ['JPY', '鮪の幻造り', 'Tuna sashimi [幻]'],
+    ['JPY', 'プルトマトヌ', null],
+    ['JPY', 'ジャコット', null],
   ]);
 });
 
@@ -100,6 +142,9 @@ describe('nothing is shown for what makes no sense', () => {
     ['TWD', '地址：新北市新店區安民街309號', null],
     ['EUR', 'satralreas atiee Caiendis', null],
     ['EUR', 'constructor', null],
+    ['EUR', 'LA MARTINE', null],
+    ['VND', 'Đỗ Văn Lộng', null],
+    ['VND', 'Trần Văn Bảo', null],
     ['EUR', '12,50 €', null],
   ]);
 
