@@ -3,7 +3,7 @@
 import {holds, isLarge, lengthOf, middleOf, thicknessOf} from './quads.js';
 
 const SURE = 0.9;
-const CLEARLY_MORE = 0.3;
+const CLEARLY_MORE = 0.1;
 const PART_OF_NUMBER = /[\p{N}.,]/u;
 const LONE_NUMBER =
   /^\P{N}{0,3}(?!0\d)\p{N}{1,5}([.,] ?\p{N}{1,3})?\P{N}{0,3}$/u;

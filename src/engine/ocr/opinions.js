@@ -26,7 +26,7 @@ export const withAlternatives = glyphs =>
       : glyph,
   );
 
-/** The better model's glyph, surer if the first agrees and less sure if it saw another digit. */
+/** The better model's glyph, surer if the first agrees and less sure if it saw something else. */
 const weighed = (glyph, first) => {
   const near = first.filter(
     ({step}) => Math.abs(step - glyph.step) <= NEAR_STEPS,
@@ -38,21 +38,17 @@ const weighed = (glyph, first) => {
       confidence: 1 - (1 - glyph.confidence) * (1 - twin.confidence / 2),
     };
   }
-  const rival = near.find(isDigit);
-  // Between a letter and a digit that look alike, such as I and 1, the two models vote.
-  if (!isDigit(glyph) && rival && rival.char === glyph.runnerUp?.char) {
-    const votes = rival.confidence + glyph.runnerUp.confidence;
-    return votes > glyph.confidence
-      ? {...rival, confidence: Math.max(rival.confidence, votes / 2)}
-      : glyph;
+  const rival =
+    near.find(isDigit) ?? near.find(({char}) => /\p{L}/u.test(char));
+  if (!rival) {
+    return glyph;
   }
-  return rival && isDigit(glyph)
-    ? {
-        ...glyph,
-        confidence: glyph.confidence * (1 - rival.confidence ** 2 / 3),
-        runnerUp: rival,
-      }
-    : glyph;
+  const doubt = isDigit(glyph) ? rival.confidence ** 2 / 3 : 0;
+  return {
+    ...glyph,
+    confidence: glyph.confidence * (1 - doubt),
+    runnerUp: rival,
+  };
 };
 
 /** A decimal point is more easily overlooked than imagined. */

@@ -18,7 +18,8 @@ const isBelieved = ({kind, strength}, {under, next}, {currency, scripts}) => {
   const isOtherSign = under.some(
     ({char, confidence}) => /[\p{Sc}%]/u.test(char) && confidence > LIKELY,
   );
-  const leadsNumber = kind in STAND_INS && isDigit(next);
+  const leadsNumber =
+    kind in STAND_INS && isDigit(next) && !under.some(isDigit);
   return (
     strength > CERTAIN &&
     !isOtherSign &&
@@ -34,18 +35,30 @@ const glyphsOf = ({kind, first, last, strength}) =>
     settled: true,
   }));
 
-/** Where the probe is torn, a look-alike beside a number is still the source currency's sign. */
+/**
+ * Where the probe only suspects the source currency's sign, a look-alike beside a number is
+ * taken for it, and a number's first digit loses confidence.
+ */
 const withHintedSigns = (glyphs, probe, {currency}) => {
   const sign = Object.keys(STAND_INS).find(
     char => SIGNS[char].currency === currency,
   );
-  const isHinted = ({char, step}, i) =>
-    `${STAND_INS[sign]}$`.includes(char) &&
-    (isDigit(glyphs[i - 1]) || glyphs.slice(i + 1, i + 3).some(isDigit)) &&
-    chanceAt(probe, Math.round(step), sign) > HINTED;
-  return glyphs.map((glyph, i) =>
-    sign && isHinted(glyph, i) ? {...glyph, char: sign, settled: true} : glyph,
-  );
+  return glyphs.map((glyph, i) => {
+    const chance = sign ? chanceAt(probe, Math.round(glyph.step), sign) : 0;
+    const [follows, leads] = [
+      isDigit(glyphs[i - 1]),
+      glyphs.slice(i + 1, i + 3).some(isDigit),
+    ];
+    if (chance < HINTED) {
+      return glyph;
+    }
+    if (isDigit(glyph) && leads && !follows) {
+      return {...glyph, confidence: glyph.confidence * (1 - Math.sqrt(chance))};
+    }
+    const isLookAlike =
+      `${STAND_INS[sign]}$`.includes(glyph.char) && (follows || leads);
+    return isLookAlike ? {...glyph, char: sign, settled: true} : glyph;
+  });
 };
 
 export const withSigns = (glyphs, probe, page, model) =>
