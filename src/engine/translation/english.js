@@ -3,6 +3,9 @@ import {plural, singular} from './inflect.js';
 import {isNoun, nounPhrase} from './nounPhrase.js';
 import {withMeatSettled} from './usualMeat.js';
 
+// A glass or a bottle says something without a count; these do not.
+const NEEDS_A_COUNT = /^(?:piece|serving|person)/;
+
 const lastOf = list => list[list.length - 1];
 
 /** Drops "pizza" beside "seafood pizza", and whatever is said twice. */
@@ -41,8 +44,7 @@ const withNeighbours = pieces => {
       const unit = inflect(piece.text);
       result.push({role: 'tail', text: `(${before.text} ${unit})`});
     } else if (piece.role === 'unit') {
-      // A glass or a bottle says something without a count; a piece does not.
-      if (piece.text !== 'piece(s)') {
+      if (!NEEDS_A_COUNT.test(piece.text)) {
         result.push({role: 'part', text: singular(piece.text)});
       }
     } else if (piece.role === 'after' && isNoun(lastOf(result))) {
@@ -73,7 +75,7 @@ export const toEnglish = (linePieces, headFirst) => {
   });
   return clauses
     .map(clause => ({...clause, text: phrase(clause.pieces, headFirst)}))
-    .filter(clause => clause.text)
+    .filter((clause, i, all) => clause.text && clause.text !== all[i - 1]?.text)
     .map(({link, text}) => `${link} ${text}`)
     .join(' ')
     .replace(/ ,/g, ',')

@@ -19,25 +19,35 @@ const NUMBER = new RegExp(
 );
 // Dish codes and allergen marks, such as "A12" and "(a, c, g)".
 const CODES = /\b[A-Z]{1,2}\d{1,3}\b|\((?:[a-z\d]{1,2}[, ]+)*[a-z\d]\)/gi;
-const PAUSE = /\s[-–—]\s|\.{2,}|[,;:/|()[\]{}<>、。【】「」『』〈〉《》•·・\n]/;
+const PAUSE = /\s[-–—]|\.{2,}|[,;:/|()[\]{}<>、。【】「」『』〈〉《》•·・\n]/;
 const COUNT = /^\d{1,2}$/;
 
 // Stands for the slash of "68/斤" while the line is cut up.
 const PER = '\u0001';
+// These stand for "c/" and "s/", as Spanish and Portuguese shorten them.
+const WITH = '\u0002';
+const WITHOUT = '\u0003';
+const LINKS = {[WITH]: 'with', [WITHOUT]: 'without'};
 
 const partOf = text => {
   if (COUNT.test(text) || text === PER) {
     return {role: 'count', text: text.replace(PER, 'per')};
   }
+  if (text === WITH || text === WITHOUT) {
+    return {role: 'link', text: LINKS[text]};
+  }
   return /^[&+]$/.test(text) ? {role: 'and'} : {words: text};
 };
 
-/** The line as runs of {words} between pieces of role "count", "and" and "pause". */
+/** The line as runs of {words} between pieces of role "count", "link", "and" and "pause". */
 export const partsOf = line => {
   if (line.length > MAX_LINE_LENGTH) {
     return [];
   }
   return tidy(toWesternDigits(line))
+    .replace(/ ([cs])\/(?= ?[a-zà-ÿ]{3})/gi, (_, letter) =>
+      letter.toLowerCase() === 'c' ? WITH : WITHOUT,
+    )
     .replace(CODES, ',')
     .replace(NUMBER, number => {
       if (number.endsWith('/')) {
@@ -47,7 +57,9 @@ export const partsOf = line => {
     })
     .split(PAUSE)
     .flatMap(clause => [
-      ...clause.split(new RegExp(`(\\d+|[&+${PER}])`)).map(partOf),
+      ...clause
+        .split(new RegExp(`(\\d+|[&+${PER}${WITH}${WITHOUT}])`))
+        .map(partOf),
       {role: 'pause'},
     ]);
 };

@@ -75,6 +75,9 @@ describe('small words leave no litter', () => {
     ['THB', 'โค้กเย็นๆ', 'Iced cola'],
     ['THB', 'โกโก้เย็น', 'Iced chocolate drink'],
     ['JPY', 'じゃがバター塩辛のせ', 'Potato with butter and fermented squid'],
+    ['JPY', '三角（ぼんじり）', 'Chicken tail'],
+    ['JPY', 'ささみ -わさび添え-', 'Chicken tenderloin with wasabi'],
+    ['BRL', 'Frango c/ arroz s/ cebola', 'Chicken with rice without onions'],
     ['CNY', '梅汁番茄', 'Tomatoes in plum sauce'],
   ]);
 });
