@@ -5,24 +5,29 @@ import {fontScale} from 'theme';
 import {Field} from '../Field/Field';
 import {Text} from '../Text/Text';
 
-// As many as fit a small phone in the large type.
-const LARGE_DIGITS = 9;
+// As many characters, with the sign, as fit a small phone in each type.
+const FIT = {large: 10, small: 16};
 
 /** An input for money. It names what is wrong, and echoes back a number like "1,250". */
 export const AmountField = ({currency, value, required, ...props}) => {
   const numbers = useNumbers();
   const typed = numbers.parse(value);
   const showError = typed.error && (required || typed.error !== 'empty');
+  const sign = currencyInfo(currency).localSymbol;
+  const length = (value.length + sign.length) * fontScale();
   return (
     <Field
-      large={value.length * fontScale() <= LARGE_DIGITS}
+      large={length <= FIT.large}
       inputMode="decimal"
       placeholder="0"
       value={value}
       start={
-        <Text aria-hidden variant="heading" tone="muted">
-          {currencyInfo(currency).localSymbol}
-        </Text>
+        // The sign gives way, since a hidden first digit reads as another amount.
+        length <= FIT.small && (
+          <Text aria-hidden variant="heading" tone="muted">
+            {sign}
+          </Text>
+        )
       }
       error={showError && strings.typedNumber[typed.error]}
       hint={

@@ -16,8 +16,8 @@ export const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   topBar: {pointerEvents: 'box-none'},
-  wrapping: {flexWrap: 'wrap', minHeight: size.touch},
-  counter: {alignSelf: 'center'},
+  wrapping: {flexWrap: 'wrap', alignContent: 'center', minHeight: size.touch},
+  counter: {alignSelf: 'center', marginLeft: 'auto'},
   stage: {
     flex: 1,
     justifyContent: 'flex-end',

@@ -1,3 +1,5 @@
+import {UNREADABLE} from '../ocr/glyphs.js';
+
 // The share of worded lines that makes a script without a model the page's own.
 const UNREADABLE_SHARE = 0.25;
 // On such a page, what passes for words is mostly that script taken for another.
@@ -19,17 +21,19 @@ export const legiblePart = page => {
   const isLegible = line =>
     !line.unreadable &&
     line.confidence >= (unreadable ? SURE_BESIDE_UNREADABLE : SURE);
+  const hasLegibleLabel = ({labelLines, lineIndex}) =>
+    (labelLines.length > 0 ? labelLines : [lineIndex]).every(index =>
+      isLegible(page.lines[index]),
+    );
   return {
     unreadable,
     lines: page.lines
       .map((line, index) => ({...line, index}))
       .filter(line => hasWords(line) && isLegible(line)),
-    items: page.items.map(item =>
-      (item.labelLines.length > 0 ? item.labelLines : [item.lineIndex]).every(
-        index => isLegible(page.lines[index]),
-      )
-        ? item
-        : {...item, label: null, labelLines: []},
-    ),
+    items: page.items.map(item => ({
+      ...item,
+      priceText: item.priceText.replaceAll(UNREADABLE, '').trim(),
+      ...(!hasLegibleLabel(item) && {label: null, labelLines: []}),
+    })),
   };
 };

@@ -38,3 +38,9 @@ test('any other page loses only its noise', () => {
   expect(unreadable).toBe(false);
   expect(lines).toMatchObject([{text: 'Daily soup'}]);
 });
+
+test('a price is quoted without the glyphs that could not be read', () => {
+  const lines = linesFromText('328 \ufffd');
+  const item = {priceText: lines[0].text, lineIndex: 0, labelLines: []};
+  expect(legiblePart({lines, items: [item]}).items[0].priceText).toBe('328');
+});
