@@ -1,4 +1,4 @@
-import {relabelPrices} from '../index.js';
+import {findPrices, linesFromText, relabelPrices} from '../index.js';
 import {at, drawn, itemsOf, labelsOf, turnedBy} from './pages.js';
 
 describe("from the price's own line, in the free tier", () => {
@@ -95,4 +95,12 @@ test('relabelling keeps the prices and takes the better reading of the words', (
     {...items[0], label: 'Café crème'},
     {...items[1], label: 'Thé vert'},
   ]);
+});
+
+test('a count inside a name stays in the label', () => {
+  const {items} = findPrices(linesFromText('海老フライ2尾定食 680円'), {
+    currency: 'JPY',
+    premium: false,
+  });
+  expect(items).toMatchObject([{label: '海老フライ2尾定食', qualifiers: []}]);
 });

@@ -51,7 +51,14 @@ export const unitOfPrice = (line, price, next) => {
     /[.,]99$/.test(price.numeral) &&
     !next &&
     wordAfter('lb kg', line.folded, price.end);
-  const each = weight || wordAfter(EACH, line.folded, price.end, OPENING);
+  // "1,20 Stück" is the price of one, and "6 Stück" is six of them.
+  const isCount =
+    !price.sign &&
+    !price.dashed &&
+    price.decimals === 0 &&
+    wordAfter(COUNTERS, line.folded, price.end);
+  const each =
+    weight || (!isCount && wordAfter(EACH, line.folded, price.end, OPENING));
   return each && {unit: printedText(line, each.start, each.end), end: each.end};
 };
 
@@ -66,8 +73,11 @@ export const countOfPrice = (line, price) => {
   }
   const start = from + match.index + match[0].indexOf(match[1]);
   const linkText = link && line.folded.slice(link.start, link.end);
+  const counter = wordAfter(COUNTERS, line.folded, start + match[1].length);
+  // A count with more words after it is part of the name: "海老フライ2尾定食".
   const isCounted =
-    wordAfter(COUNTERS, line.folded, start + match[1].length) &&
+    counter &&
+    match[2].length - (counter.end - counter.start) < 2 &&
     /^[^a-z]/.test(match[2]);
   // "2 x 1,50" on a receipt is two at that price, and "50/60" is two prices.
   const isLinked =
