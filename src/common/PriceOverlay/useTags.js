@@ -1,6 +1,6 @@
 import {useEffect, useMemo, useRef} from 'react';
 import {boxMapper, holdsCentreOf} from 'engine/overlay/boxes';
-import {placeTags} from 'engine/overlay/placeTags';
+import {chipSides, placeTags} from 'engine/overlay/placeTags';
 import {usePriceText} from 'hooks/usePriceText';
 import {fontScale} from 'theme';
 import {tagForm} from './tagForm';
@@ -25,9 +25,7 @@ const priceTag = (item, box, words, scale, few) => {
     item,
     words,
     box,
-    sides: large
-      ? ['below', 'above', 'right', 'left']
-      : ['right', 'left', 'below', 'above'],
+    sides: chipSides(box, {few, large}),
     // A chip little taller than its line leaves room for the chips of the next lines.
     forms: [
       large && tagForm(fullest, 19 * scale, [8, 6]),

@@ -25,6 +25,18 @@ const SPOTS = {
   aboveStart: (box, tag) => [box.x, box.y - tag.height + 1],
 };
 
+const BESIDE = ['right', 'left'];
+const STACKED = ['below', 'above'];
+
+/** Among many prices a chip stays in line with its own, or it would be read as its neighbour's. */
+export const chipSides = (box, {few, large}) => {
+  if (few) {
+    return large ? [...STACKED, ...BESIDE] : [...BESIDE, ...STACKED];
+  }
+  const isVerticalText = box.height > 2 * box.width;
+  return isVerticalText ? STACKED : BESIDE;
+};
+
 const clamp = (value, low, high) => Math.max(low, Math.min(value, high));
 
 const spotOf = (side, box, form, bounds) => {
@@ -62,7 +74,7 @@ export const placeTags = (tags, {bounds, keepClear, previous = new Map()}) => {
       continue;
     }
     const last = previous.get(id);
-    const order = last ? [last.side, ...sides] : sides;
+    const order = sides.includes(last?.side) ? [last.side, ...sides] : sides;
     const choices = forms.flatMap((_, form) =>
       order.map(side => ({side, form})),
     );

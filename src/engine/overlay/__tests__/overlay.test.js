@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {boxMapper, regionAround, sharedArea} from '../boxes.js';
-import {placeTags} from '../placeTags.js';
+import {chipSides, placeTags} from '../placeTags.js';
 
 const bounds = {x: 0, y: 0, width: 390, height: 600};
 const tagFor = (box, id) => ({
@@ -96,4 +96,15 @@ test('the region around the text fills the view', () => {
   expect(boxMapper(region, {width: 400, height: 400}, 'contain')(text)).toEqual(
     {x: 160, y: 160, width: 80, height: 80},
   );
+});
+
+test('among many prices, a chip with no room on its own row is left out', () => {
+  const box = {x: 20, y: 300, width: 350, height: 30};
+  const sideWith = few =>
+    placeTags([{...tagFor(box, 0), sides: chipSides(box, {few})}], {
+      bounds,
+      keepClear: [box],
+    }).get(0)?.side;
+  expect(sideWith(true)).toBe('below');
+  expect(sideWith(false)).toBeUndefined();
 });
