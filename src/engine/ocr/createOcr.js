@@ -5,6 +5,7 @@ import {COLUMN_BYTES, LINE_HEIGHT, batchesOf, planStrip} from './strips.js';
 const DETECTOR_GRID = 32;
 const DETECT_PIXELS = 700000;
 const MAX_ZOOM = 1.5;
+const FIRST_NEEDED = ['detector', 'cutter', 'tiny', 'pyramid'];
 
 /**
  * `ort` is any ONNX Runtime package, `manifest` is models/manifest.json, and `loadModel(file)`
@@ -14,10 +15,11 @@ export const createOcr = ({ort, loadModel, manifest, threads}) => {
   const sessions = new Map();
   const optionsFor = name => ({
     intraOpNumThreads: threads,
-    // An arena keeps the memory of its largest run, which only the detector repays in time.
-    enableCpuMemArena: name === 'detector',
+    // An arena keeps the memory of its largest run, which only the busy models repay in time.
+    enableCpuMemArena: FIRST_NEEDED.includes(name),
     enableMemPattern: false,
-    extra: {session: {intra_op: {allow_spinning: '0'}}},
+    // Each model has threads of its own, which must rest while another model runs.
+    extra: {session: {force_spinning_stop: '1'}},
   });
   const open = name => {
     if (!sessions.has(name)) {
@@ -47,7 +49,7 @@ export const createOcr = ({ort, loadModel, manifest, threads}) => {
 
     /** Loads what the first prices need. Rejects if the models are missing. */
     async warmUp() {
-      for (const name of ['detector', 'cutter', 'tiny', 'pyramid']) {
+      for (const name of FIRST_NEEDED) {
         await open(name);
       }
     },
