@@ -1,7 +1,8 @@
 // What the drawn things lie on, and the light that falls on them.
 import {seededRandom} from './random.mjs';
 
-export const [WIDTH, HEIGHT] = [900, 1600];
+export const WIDTH = 900;
+const HEIGHT = 1600;
 
 export const repeat = (count, draw) =>
   Array.from({length: count}, (_, i) => draw(i)).join('');

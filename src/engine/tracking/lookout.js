@@ -7,6 +7,8 @@ import {STILL, distance, followedBy, moved} from './similarity.js';
 export const ROUGH_PIXELS = 200000;
 // Text thinner than this at the rough size may hide more that is thinner still.
 const SMALL_TEXT = 20;
+// On a page of text this thin, the rough lines are not worth reading before the close look.
+const TINY_TEXT = 16;
 
 // In frames.
 const CHANGE_PAUSE = {reading: 8, withPrices: 5, without: 3};
@@ -80,7 +82,9 @@ export const createLookout = () => {
       looksDifferent(last.overview, overview(pyramid, last.motion));
     if (last.kind === 'rough' && isAtRest) {
       // With no text to follow, only the view itself shows that the camera is still sweeping.
-      if (last.hasSmallText || (!hasPrices && !isBusy && !isViewChanged())) {
+      const isWanted = () =>
+        last.hasSmallText || (!hasPrices && !isViewChanged());
+      if (isBusy ? last.isMostlyTiny : isWanted()) {
         return 'close';
       }
     }
@@ -110,6 +114,9 @@ export const createLookout = () => {
       last = {
         kind,
         hasSmallText: sizes.some(size => size * scale < SMALL_TEXT),
+        isMostlyTiny:
+          sizes.filter(size => size * scale < TINY_TEXT).length >
+          sizes.length / 2,
         age: 0,
         motion: STILL,
         overview: overview(pyramid, STILL),
