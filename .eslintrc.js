@@ -35,6 +35,7 @@ module.exports = {
     'react/react-in-jsx-scope': 'off',
   },
   overrides: [
+    {files: tests, env: {jest: true}},
     {
       files: ['scripts/**', 'e2e/**', '*.config.*', 'aliases.js', ...tests],
       env: {node: true},

@@ -43,36 +43,42 @@ export const test = base.extend({
    *   before     runs on a blank page of the app's origin
    * Anything else is an option of the browser context.
    */
-  openApp: async ({baseURL}, use) => {
+  openApp: async ({baseURL}, provide) => {
     const browsers = [];
     const errors = [];
-    await use(async ({records, camera, ratesUrl, before, ...options} = {}) => {
-      const browser = await launchBrowser(camera);
-      browsers.push(browser);
-      const context = await browser.newContext({...PHONE, baseURL, ...options});
-      await context.route(`${RATE_SERVICE}/**`, async route => {
-        if (!ratesUrl) {
-          return route.abort('internetdisconnected');
-        }
-        const url = route.request().url().replace(RATE_SERVICE, ratesUrl);
-        return route.fetch({url}).then(
-          response => route.fulfill({response}),
-          () => route.abort(),
+    await provide(
+      async ({records, camera, ratesUrl, before, ...options} = {}) => {
+        const browser = await launchBrowser(camera);
+        browsers.push(browser);
+        const context = await browser.newContext({
+          ...PHONE,
+          baseURL,
+          ...options,
+        });
+        await context.route(`${RATE_SERVICE}/**`, async route => {
+          if (!ratesUrl) {
+            return route.abort('internetdisconnected');
+          }
+          const url = route.request().url().replace(RATE_SERVICE, ratesUrl);
+          return route.fetch({url}).then(
+            response => route.fulfill({response}),
+            () => route.abort(),
+          );
+        });
+        await context.route('**/blank', route =>
+          route.fulfill({contentType: 'text/html', body: ''}),
         );
-      });
-      await context.route('**/blank', route =>
-        route.fulfill({contentType: 'text/html', body: ''}),
-      );
-      const page = await context.newPage();
-      page.on('pageerror', error => errors.push(error.stack));
-      await page.goto('blank');
-      if (records !== 'fresh') {
-        await seedDatabase(page, 'price-scanner', storedRecords(records));
-      }
-      await before?.(page);
-      await page.goto('./');
-      return page;
-    });
+        const page = await context.newPage();
+        page.on('pageerror', error => errors.push(error.stack));
+        await page.goto('blank');
+        if (records !== 'fresh') {
+          await seedDatabase(page, 'price-scanner', storedRecords(records));
+        }
+        await before?.(page);
+        await page.goto('./');
+        return page;
+      },
+    );
     for (const browser of browsers) {
       await Promise.all(
         browser
