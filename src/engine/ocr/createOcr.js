@@ -4,7 +4,7 @@ import {COLUMN_BYTES, LINE_HEIGHT, batchesOf, planStrip} from './strips.js';
 
 const DETECTOR_GRID = 32;
 const DETECT_PIXELS = 700000;
-const MAX_ZOOM = 1.5;
+const MAX_ZOOM = 1.2;
 const FIRST_NEEDED = ['detector', 'cutter', 'tiny', 'pyramid'];
 
 /**
@@ -16,7 +16,7 @@ export const createOcr = ({ort, loadModel, manifest, threads}) => {
   const optionsFor = name => ({
     intraOpNumThreads: threads,
     // An arena keeps the memory of its largest run, which only the busy models repay in time.
-    enableCpuMemArena: FIRST_NEEDED.includes(name),
+    enableCpuMemArena: ['detector', 'tiny', 'small'].includes(name),
     enableMemPattern: false,
     // Each model has threads of its own, which must rest while another model runs.
     extra: {session: {force_spinning_stop: '1'}},

@@ -1,10 +1,13 @@
 import {SCRIPTS, signsBeyond} from './glyphKinds.js';
 import {inOrder, lineOf} from './glyphs.js';
 import {withoutLookAlikes} from './lookAlikes.js';
+import {readAgain} from './opinions.js';
 import {SUPERSCRIPTS} from './smallDigits.js';
 import {stepsIn} from './strips.js';
 
 const SURE = 0.95;
+// The small model needs about half a megabyte a step while it runs.
+const PART_STEPS = 64;
 
 const betterModelFor = (ocr, {script, unreadable, model, text, chars}) => {
   if (model !== 'tiny') {
@@ -20,6 +23,24 @@ const betterModelFor = (ocr, {script, unreadable, model, text, chars}) => {
       ({char, confidence}) => /\p{L}/u.test(char) && confidence < SURE,
     );
   return doubtful && !unreadable ? 'small' : null;
+};
+
+/** Ranges of steps that cover a line, and part a long one at a space or else between glyphs. */
+const partsOf = ({chars, unreadable}, steps) => {
+  const spaces = chars.filter(({char}) => char === ' ');
+  const places = spaces.length
+    ? spaces.map(({start, end}) => (start + end) / 2)
+    : chars.map(({end}) => end);
+  const seams = [];
+  for (const step of unreadable
+    ? []
+    : places.map(place => place * steps - 0.5)) {
+    const last = seams[seams.length - 1] ?? 0;
+    if (step - last > PART_STEPS && steps - step > PART_STEPS / 4) {
+      seams.push(step);
+    }
+  }
+  return [...seams, Infinity].map((to, i) => [seams[i - 1] ?? -Infinity, to]);
 };
 
 /** The new glyphs, but with the signs and small digits that only the probe could see. */
@@ -51,7 +72,8 @@ export const readLabels = async (ocr, frame, lines, {currency}) => {
   for (const [i, line] of wanted.entries()) {
     const model = betterModelFor(ocr, line);
     const steps = stepsIn(strips[i]);
-    const {glyphs} = await ocr.recognize(strips[i], model);
+    const reading = {strip: strips[i], glyphs: []};
+    const glyphs = await readAgain(ocr, reading, partsOf(line, steps), model);
     const base = {...line, steps, model};
     better.set(
       line,

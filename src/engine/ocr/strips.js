@@ -8,7 +8,7 @@ export const STEP = 8;
 const MIN_COLUMNS = 16;
 const MAX_COLUMNS = 2400;
 // The cutter holds about 1 kB a column while it runs.
-const BATCH_COLUMNS = 16000;
+const BATCH_COLUMNS = 12000;
 
 export const stepsIn = strip => strip.length / (STEP * COLUMN_BYTES);
 
