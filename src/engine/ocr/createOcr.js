@@ -15,8 +15,8 @@ export const createOcr = ({ort, loadModel, manifest, threads}) => {
   const sessions = new Map();
   const optionsFor = name => ({
     intraOpNumThreads: threads,
-    // An arena keeps the memory of its largest run, which only the busy models repay in time.
-    enableCpuMemArena: ['detector', 'tiny', 'small'].includes(name),
+    // An arena keeps the memory of its largest run, which only the busiest model repays in time.
+    enableCpuMemArena: name === 'tiny',
     enableMemPattern: false,
     // Each model has threads of its own, which must rest while another model runs.
     extra: {session: {force_spinning_stop: '1'}},
