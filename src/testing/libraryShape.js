@@ -1,4 +1,3 @@
-/* eslint-env jest */
 // A phone library cannot run under Jest, so tests use a double. These checks hold that double,
 // and what an adapter hands to it, against the declarations that the library itself ships.
 import {existsSync, readFileSync} from 'node:fs';

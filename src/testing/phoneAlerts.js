@@ -1,4 +1,3 @@
-/* eslint-env jest */
 // The native halves of notifee and background-fetch. Their real JavaScript, with its argument
 // checks, runs on top of these.
 const resolving = value => jest.fn(async () => value);

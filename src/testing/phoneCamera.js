@@ -1,4 +1,3 @@
-/* eslint-env jest */
 // The native side of VisionCamera. The library's own components and hooks run on top of it.
 import {useEffect} from 'react';
 import {View} from 'react-native';

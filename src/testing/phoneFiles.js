@@ -1,4 +1,3 @@
-/* eslint-env jest */
 // react-native-fs on a temporary folder, which each test finds empty. As on a phone, a write
 // needs its folder and a missing file rejects.
 import fs from 'node:fs';

@@ -1,11 +1,7 @@
-/* eslint-env jest */
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {alertOptions} from './alertApp';
 import {press, renderApp} from './renderApp';
 import {settle} from './startApp';
-
-// The lists and the tab bar set timers, which would otherwise fire between a test's steps.
-jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']});
 
 /** The app on its Watchlist tab. Takes the options of `alertOptions`. */
 export const openWatchlist = async options => {
