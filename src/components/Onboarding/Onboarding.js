@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {Button} from 'common/Button/Button';
@@ -20,7 +20,7 @@ const text = strings.onboarding;
 export const Onboarding = () => {
   const styles = useStyles();
   const dispatch = useDispatch();
-  const {camera, device} = useServices();
+  const {camera, device, recognizer} = useServices();
   const [pair, setPair] = useState(() =>
     withSide(
       {from: 'EUR', to: 'USD'},
@@ -32,6 +32,10 @@ export const Onboarding = () => {
     supportedLanguageOf(device.languageTag),
   );
   const [asking, setAsking] = useState(false);
+  useEffect(() => {
+    // The models load while the user chooses. The Scanner reports a failure.
+    recognizer.prepare().catch(() => {});
+  }, [recognizer]);
   const choose = side => code => setPair(withSide(pair, side, code));
   const finish = async () => {
     setAsking(true);
