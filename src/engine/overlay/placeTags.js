@@ -22,7 +22,7 @@ const SPOTS = {
     box.x - tag.width - GAP,
     middle(box.y, box.height, tag.height),
   ],
-  aboveStart: (box, tag) => [box.x, box.y - tag.height + 1],
+  aboveStart: (box, tag) => [box.x, box.y - tag.height - 0.5],
 };
 
 const BESIDE = ['right', 'left'];
@@ -49,7 +49,7 @@ const spotOf = (side, box, form, bounds) => {
   };
 };
 
-// Boxes include some paper around the ink, which a tag may cover.
+// Boxes include some paper around the ink, which another box's tag may cover.
 const inkOf = box => {
   const margin = Math.min(box.width, box.height) * 0.12;
   return {
@@ -82,6 +82,7 @@ export const placeTags = (tags, {bounds, keepClear, previous = new Map()}) => {
       const rect = spotOf(side, box, forms[form], bounds);
       if (
         rect.width <= bounds.width &&
+        sharedArea(rect, box) === 0 &&
         taken.every(other => sharedArea(rect, other) === 0)
       ) {
         placed.set(id, {rect, side, form});

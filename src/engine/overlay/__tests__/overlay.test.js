@@ -108,3 +108,9 @@ test('among many prices, a chip with no room on its own row is left out', () => 
   expect(sideWith(true)).toBe('below');
   expect(sideWith(false)).toBeUndefined();
 });
+
+test('the edge of the view never pushes a tag onto its own price', () => {
+  expect(place([{x: 212, y: 300, width: 60, height: 30}]).get(0).side).toBe(
+    'left',
+  );
+});
