@@ -7,7 +7,7 @@ import {boot} from '../src/boot';
 const root = createRoot(document.getElementById('root'));
 const mode = import.meta.env.MODE;
 
-const start = async () =>
+const start = async () => {
   root.render(
     mode === 'demo' ? (
       await (await import('./demo')).bootDemo()
@@ -15,6 +15,11 @@ const start = async () =>
       <App {...boot()} />
     ),
   );
+  // The worker loads the models while the page draws. The Scanner reports a failure.
+  boot()
+    .services.recognizer.prepare()
+    .catch(() => {});
+};
 
 // Two tabs would overwrite each other's records, so the second waits for the first to close.
 // Only a securely served page has locks.
