@@ -1,5 +1,6 @@
 import {useEffect, useEffectEvent, useImperativeHandle} from 'react';
 import {View} from 'react-native';
+import {failure} from '../failure';
 
 const [WIDTH, HEIGHT] = [360, 640];
 const BLANK = {
@@ -38,9 +39,7 @@ export const createLocalCamera = ({
   const handle = {
     async nextFrame() {
       if (!liveFrames) {
-        throw Object.assign(new Error('No live frames.'), {
-          code: 'noLiveFrames',
-        });
+        throw failure('noLiveFrames');
       }
       const frame = new Promise(resolve => waiting.push(resolve));
       if (hasFrame) {

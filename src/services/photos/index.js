@@ -7,9 +7,9 @@ import {Image} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {PHOTO_LONG_SIDE} from 'engine/scan/limits';
 import {removeIfPresent} from '../phoneFiles';
-import {assertPhotoSize, photoError} from './errors';
+import {failure} from '../failure';
 import {inspectFile} from './inspectFile';
-import {THUMBNAIL_LONG_SIDE, thumbnailPath} from './limits';
+import {assertPhotoSize, THUMBNAIL_LONG_SIDE, thumbnailPath} from './limits';
 import {rgbaBuffer} from './pixels';
 
 const PICTURE_QUALITY = 90;
@@ -26,7 +26,7 @@ const withPicture = (...args) => require('./withPicture').withPicture(...args);
 const pick = async () => {
   const {assets, errorCode} = await launchImageLibrary({mediaType: 'photo'});
   if (errorCode) {
-    throw photoError('notImage');
+    throw failure('notImage');
   }
   return assets?.[0].uri ?? null;
 };
@@ -35,12 +35,12 @@ const open = async uri => {
   // This reads only the header, so an oversized photo is refused before it takes memory.
   const {width, height} = await Image.getSize(uri).catch(() => ({}));
   if (!(width > 0 && height > 0)) {
-    throw photoError('notImage');
+    throw failure('notImage');
   }
   assertPhotoSize(width, height);
   const {whole, orientation} = await inspectFile(uri);
   if (!whole) {
-    throw photoError('cutOff');
+    throw failure('cutOff');
   }
   const options = {longSide: PHOTO_LONG_SIDE, orientation};
   return withPicture(uri, options, async picture => {

@@ -1,6 +1,6 @@
 import {Platform} from 'react-native';
 import {Images} from 'react-native-nitro-image';
-import {photoError} from './errors';
+import {failure} from '../failure';
 import {fitWithin} from './pixels';
 
 const WHITE = {r: 1, g: 1, b: 1};
@@ -32,7 +32,7 @@ export const withPicture = async (uri, {longSide, orientation}, work) => {
   try {
     await step(
       Images.loadFromFileAsync(uri).catch(() => {
-        throw photoError('cutOff');
+        throw failure('cutOff');
       }),
     );
     const size = fitWithin(image, longSide);

@@ -3,6 +3,7 @@ import {createOcr} from 'engine/ocr';
 import {createScanSession} from 'engine/scan/scanSession';
 import wasm from 'onnxruntime-web/ort-wasm-simd-threaded.wasm?url';
 import * as ort from 'onnxruntime-web/wasm';
+import {failure} from '../failure';
 
 // The runtime takes threads by itself where the page is cross-origin isolated.
 ort.env.wasm.wasmPaths = {wasm};
@@ -12,9 +13,7 @@ const openOcr = async folder => {
   const manifest = await fetch(`${folder}manifest.json`)
     .then(response => response.json())
     .catch(() => {
-      throw Object.assign(new Error('The recognition models are missing.'), {
-        code: 'noModels',
-      });
+      throw failure('noModels');
     });
   return createOcr({
     ort,
